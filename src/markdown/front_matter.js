@@ -1,0 +1,10 @@
+// The first entry must be a YAML key, so that text between two dividers is not
+// mistaken for front matter.
+const OPENING = /^\ufeff?---[ \t]*(?=(?:\r\n?|\n)[^\s:#>*-][^\r\n:]*:\s)/;
+const CLOSING = /[\r\n](?:---|\.\.\.)[ \t]*(?=[\r\n]|$)/;
+
+/** Returns the offset after the closing `---`, or 0 without front matter. */
+export function getFrontMatterLength(content) {
+  const closing = OPENING.test(content) && CLOSING.exec(content);
+  return closing ? closing.index + closing[0].length : 0;
+}
