@@ -1,0 +1,18 @@
+import {useEffect, useEffectEvent} from 'react';
+import {useServices} from './app_context';
+
+/** Handles Android's back button. The handler that was enabled last runs. */
+export function useBackHandler(onBack, isEnabled = true) {
+  const {backButton} = useServices();
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    return backButton.subscribe(() => {
+      handleBack();
+      return true;
+    });
+  }, [backButton, isEnabled]);
+}

@@ -1,0 +1,84 @@
+import {useEffect, useRef} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
+import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import {useTheme} from 'react-native-paper';
+import {RADIUS, SIZE, SPACING} from '../../theme/layout';
+import {useStyles} from '../../theme/use_styles';
+import {AppText} from '../common/app_text';
+import {useBackHandler} from '../common/use_back_handler';
+
+/**
+ * Opens when mounted. `renderContent` receives `closeSheet(result)`, and
+ * `onClose` receives that result, or null if the user dismissed the sheet.
+ */
+export function BottomSheet({title, renderContent, onClose}) {
+  const {colors} = useTheme();
+  const styles = useStyles(createStyles);
+  const sheetRef = useRef(null);
+  const resultRef = useRef(null);
+
+  function closeSheet(result) {
+    resultRef.current = result;
+    sheetRef.current.hide();
+  }
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current.show();
+  }, []);
+
+  // The library's own handler outlives the sheet after a rotation, and would
+  // then swallow every later press.
+  useBackHandler(() => closeSheet(null));
+
+  return (
+    <ActionSheet
+      backdropProps={{'aria-label': 'Close', role: 'button'}}
+      closeOnPressBack={false}
+      containerStyle={styles.sheet}
+      defaultOverlayOpacity={1}
+      disableElevation
+      drawUnderStatusBar={false}
+      gestureEnabled
+      indicatorStyle={styles.handle}
+      isModal={false}
+      onClose={() => onClose(resultRef.current)}
+      overlayColor={colors.backdrop}
+      ref={sheetRef}>
+      <AppText
+        numberOfLines={2}
+        role="heading"
+        style={styles.title}
+        variant="subtitle">
+        {title}
+      </AppText>
+      <ScrollView contentContainerStyle={styles.content}>
+        {renderContent(closeSheet)}
+      </ScrollView>
+    </ActionSheet>
+  );
+}
+
+function createStyles(colors) {
+  return StyleSheet.create({
+    sheet: {
+      backgroundColor: colors.surface,
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet,
+      maxWidth: SIZE.maxFormWidth,
+    },
+    handle: {
+      backgroundColor: colors.onSurfaceVariant,
+      height: SPACING.xs,
+      marginTop: SPACING.sm,
+      opacity: 0.5,
+      width: SPACING.xxxl,
+    },
+    title: {
+      flexShrink: 0,
+      marginHorizontal: SPACING.xl,
+      marginVertical: SPACING.md,
+    },
+    content: {paddingBottom: SPACING.sm},
+  });
+}
