@@ -8,3 +8,12 @@ export function getFrontMatterLength(content) {
   const closing = OPENING.test(content) && CLOSING.exec(content);
   return closing ? closing.index + closing[0].length : 0;
 }
+
+/** Returns the lines between the front matter's delimiters, or ''. */
+export function getFrontMatterText(content) {
+  return content
+    .slice(0, getFrontMatterLength(content))
+    .split(/\r\n?|\n/)
+    .slice(1, -1)
+    .join('\n');
+}

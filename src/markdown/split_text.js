@@ -1,6 +1,7 @@
 const CLOSED_SPAN =
-  /(\*+|~~|`+|\b_+)(?=\S)[^]*?\1|\[\[[^[\]]*\]\]|\[[^[\]]*\](?:\([^()]*\)|(?!\())/g;
+  /(\*+(?!\*)|~~|`+(?!`)|\b_+(?!_))(?=\S)[^]*?\1|\[\[[^[\]]*\]\]|\[[^[\]]*\](?:\([^()]*\)|(?!\())/g;
 const OPENING_MARK = /(?:\*|~~|`|\b_)\S|\[/;
+const DESTINATION = /\]\([^\s()]*\)/y;
 const SEPARATORS = ['\n', '. ', '。', ' '];
 const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
@@ -42,6 +43,19 @@ function takeLines(text, maxLineCount) {
   return text.slice(0, end);
 }
 
+function readChunk(text, start, {maxLength, maxLineCount}) {
+  const head = takeLines(text.slice(start, start + maxLength), maxLineCount);
+  if (start + head.length === text.length) {
+    return head;
+  }
+  // An image that is embedded as a data URL stays whole, whatever its length.
+  DESTINATION.lastIndex = start + Math.max(head.lastIndexOf(']('), 0);
+  if (DESTINATION.exec(text)?.[0].length > maxLength / 2) {
+    return text.slice(start, DESTINATION.lastIndex);
+  }
+  return head.slice(0, findCutOffset(head));
+}
+
 /**
  * Splits markdown `text` into chunks that can be parsed separately, preferably
  * after a line, else after a sentence or word. The chunks concatenate to `text`.
@@ -50,9 +64,7 @@ export function splitText(text, {maxLength, maxLineCount = Infinity}) {
   const chunks = [];
   let start = 0;
   do {
-    const head = takeLines(text.slice(start, start + maxLength), maxLineCount);
-    const isLast = start + head.length === text.length;
-    const chunk = isLast ? head : head.slice(0, findCutOffset(head));
+    const chunk = readChunk(text, start, {maxLength, maxLineCount});
     chunks.push(chunk);
     start += chunk.length;
   } while (start < text.length);

@@ -1,5 +1,6 @@
 // East Asian scripts. An emoji already counts twice, as two code units.
 const WIDE_CHARACTER = /[\u2e80-\ud7a3\uf900-\ufaff\uff00-\uff60]/g;
+const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /** Estimates the displayed width of `text`, in Latin characters. */
 export function estimateWidth(text) {
@@ -29,6 +30,9 @@ function countUtf8Bytes(character) {
 
 /** Returns the code points of `text` that fit in `maxBytes` of UTF-8. */
 export function takeUtf8Bytes(text, maxBytes) {
+  if (text.length * MAX_BYTES_PER_CODE_UNIT <= maxBytes) {
+    return text;
+  }
   let byteCount = 0;
   let length = 0;
   for (const character of text) {

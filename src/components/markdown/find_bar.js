@@ -1,0 +1,86 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import X from 'lucide-react-native/icons/x';
+import {StyleSheet, View} from 'react-native';
+import {RADIUS, SIZE, SPACING} from '../../theme/layout';
+import {useStyles} from '../../theme/use_styles';
+import {AppText} from '../common/app_text';
+import {AppTextInput} from '../common/app_text_input';
+import {IconButton} from '../common/icon_button';
+import {useAnnouncement} from '../common/use_announcement';
+
+// Leaves room for the query beside the count at the largest text sizes.
+const MAX_STATUS_FONT_SCALE = 1.3;
+
+function formatStatus({query, matchCount, activeMatchIndex}) {
+  if (query.trim() === '') {
+    return '';
+  }
+  return matchCount === 0
+    ? 'No matches'
+    : `${activeMatchIndex + 1} of ${matchCount}`;
+}
+
+/** Replaces the note's header row while finding. `find` comes from useFind. */
+export function FindBar({find, onClose, autoFocus}) {
+  const styles = useStyles(createStyles);
+  const status = formatStatus(find);
+  useAnnouncement(status);
+  return (
+    <View style={styles.bar}>
+      <IconButton icon={X} label="Close find" onPress={onClose} />
+      <View style={styles.field}>
+        <AppTextInput
+          aria-label="Find in note"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus={autoFocus}
+          enterKeyHint="search"
+          onChangeText={find.setQuery}
+          placeholder="Find in note"
+          value={find.query}
+        />
+        <AppText
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAX_STATUS_FONT_SCALE}
+          variant="metadata">
+          {status}
+        </AppText>
+      </View>
+      <IconButton
+        icon={ChevronUp}
+        isDisabled={find.matchCount === 0}
+        label="Previous match"
+        onPress={find.selectPreviousMatch}
+      />
+      <IconButton
+        icon={ChevronDown}
+        isDisabled={find.matchCount === 0}
+        label="Next match"
+        onPress={find.selectNextMatch}
+      />
+    </View>
+  );
+}
+
+function createStyles(colors) {
+  return StyleSheet.create({
+    bar: {
+      alignItems: 'center',
+      flexDirection: 'row',
+      minHeight: SIZE.control,
+      paddingHorizontal: SPACING.xs,
+    },
+    field: {
+      alignItems: 'center',
+      backgroundColor: colors.surfaceVariant,
+      borderRadius: RADIUS.full,
+      flex: 1,
+      flexDirection: 'row',
+      gap: SPACING.sm,
+      marginHorizontal: SPACING.xs,
+      minHeight: SIZE.touchTarget,
+      paddingHorizontal: SPACING.md,
+    },
+  });
+}
