@@ -9,4 +9,6 @@ export const backButton = {
     );
     return () => subscription.remove();
   },
+
+  exitApp: () => BackHandler.exitApp(),
 };

@@ -21,35 +21,15 @@ function createMenuAction(action, theme) {
   return {id, title, titleColor, attributes: {disabled: isDisabled}};
 }
 
-/**
- * With trigger 'press', the menu is the button and `children` only draw it.
- * With 'longPress', `children` keep their taps and their accessibility.
- */
-export function NativeMenu({
-  actions,
-  onSelect,
-  trigger,
-  title,
-  theme,
-  accessibilityLabel,
-  style,
-  children,
-}) {
-  const isButton = trigger !== 'longPress';
-  const buttonProps = isButton && {
-    accessible: true,
-    accessibilityLabel,
-    accessibilityRole: 'button',
-  };
-
+/** Opens on a long press. `children` keep their taps and accessibility. */
+export function NativeMenu({actions, onSelect, title, theme, style, children}) {
   return (
     <MenuView
-      {...buttonProps}
       actions={actions.map(action => createMenuAction(action, theme))}
       isAnchoredToRight
       onPressAction={({nativeEvent}) => onSelect(nativeEvent.event)}
       preferredMenuElementOrder="fixed"
-      shouldOpenOnLongPress={!isButton}
+      shouldOpenOnLongPress
       style={style}
       themeVariant={theme}
       title={title}>

@@ -5,18 +5,19 @@ import {
   pathForGroup,
   readdir,
   readFile,
+  unlink,
 } from '@dr.pogodin/react-native-fs';
 
 // The iOS share extension (ShareInbox.swift) adds one directory per share to
 // the inbox. Its name starts with a timestamp, and it holds the shared files
 // and a manifest: {subject, text, files: [{name, isText}]}.
 const APP_GROUP = 'group.app.deckle.notes';
-const INBOX_PATH = 'Shares/Inbox';
+const INBOX_NAME = 'ShareInbox';
 const MANIFEST_NAME = 'share.json';
 
 /** Resolves to the directories of the waiting shares, oldest first. */
 export async function listInboxShares() {
-  const inboxDirectory = `${await pathForGroup(APP_GROUP)}/${INBOX_PATH}`;
+  const inboxDirectory = `${await pathForGroup(APP_GROUP)}/${INBOX_NAME}`;
   if (!(await exists(inboxDirectory))) {
     return [];
   }
@@ -29,7 +30,10 @@ export async function takeInboxShare(sourceDirectory) {
   const directory = `${CachesDirectoryPath}/${sourceDirectory.split('/').pop()}`;
   await moveFile(sourceDirectory, directory);
 
-  const manifest = JSON.parse(await readFile(`${directory}/${MANIFEST_NAME}`));
+  const manifestPath = `${directory}/${MANIFEST_NAME}`;
+  const manifest = JSON.parse(await readFile(manifestPath));
+  await unlink(manifestPath);
+
   const files = manifest.files.map(({name, isText}) => ({
     path: `${directory}/${name}`,
     isText,
