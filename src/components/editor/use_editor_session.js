@@ -1,0 +1,43 @@
+import {useRef, useState} from 'react';
+import {EditorSession} from '../../markdown/editing/EditorSession';
+import {useStableCallback} from './use_stable_callback';
+
+/** Creates an `EditorSession` at mount, and returns it with its current snapshot. */
+export function useEditorSession({
+  initialText,
+  initialCursorOffset,
+  onChangeText,
+  onCursorChange,
+  onHistoryChange,
+}) {
+  const handleChangeText = useStableCallback(onChangeText);
+  const handleUpdate = useStableCallback(publishSnapshot);
+  const [session] = useState(
+    () =>
+      new EditorSession({
+        sourceText: initialText,
+        cursorOffset: initialCursorOffset ?? initialText.length,
+        onChangeText: handleChangeText,
+        onUpdate: handleUpdate,
+      }),
+  );
+  const [snapshot, setSnapshot] = useState(() => session.getSnapshot());
+  const publishedSnapshotRef = useRef(snapshot);
+
+  function publishSnapshot() {
+    const previous = publishedSnapshotRef.current;
+    const current = session.getSnapshot();
+    publishedSnapshotRef.current = current;
+    setSnapshot(current);
+
+    const {cursorOffset, canUndo, canRedo} = current;
+    if (cursorOffset !== previous.cursorOffset) {
+      onCursorChange?.(cursorOffset);
+    }
+    if (canUndo !== previous.canUndo || canRedo !== previous.canRedo) {
+      onHistoryChange?.({canUndo, canRedo});
+    }
+  }
+
+  return {session, snapshot};
+}

@@ -1,0 +1,33 @@
+import debounce from 'lodash/debounce';
+import {useLayoutEffect, useMemo, useRef} from 'react';
+import {Platform} from 'react-native';
+
+// The height changes on each frame of the keyboard's animation, and the tap
+// that opens the keyboard reports its selection during that time.
+const LAYOUT_DEBOUNCE_MS = 150;
+
+/**
+ * Returns an `onLayout` handler that keeps the cursor visible when the keyboard
+ * or the live preview shrinks the input. Android does this itself. On iOS,
+ * React Native scrolls to the cursor only when it sets text, focus or selection.
+ */
+export function useScrollToCursor(inputRef, session) {
+  const heightRef = useRef(0);
+  const scrollToCursor = useMemo(
+    () =>
+      debounce(() => {
+        const {start, end} = session.getSnapshot().selection;
+        inputRef.current.setSelection(start, end);
+      }, LAYOUT_DEBOUNCE_MS),
+    [inputRef, session],
+  );
+  useLayoutEffect(() => scrollToCursor.cancel, [scrollToCursor]);
+
+  return function handleLayout(event) {
+    const {height} = event.nativeEvent.layout;
+    if (Platform.OS === 'ios' && height < heightRef.current) {
+      scrollToCursor();
+    }
+    heightRef.current = height;
+  };
+}
