@@ -1,25 +1,8 @@
-import maxBy from 'lodash/maxBy';
 import {ConflictChoice} from './note_codes';
 import {editContent, prepareContent} from './note_edits';
-import {matchConflictCopies} from './note_queries';
+import {fetchConflictIds} from './note_queries';
 import {getContentForCategory, getUnixTime, hasSameText} from './note_state';
 import {NoteError, NoteErrorCode} from './NoteError';
-
-/** Finds the pair from either side. A note is paired with its newest copy. */
-async function findPair(transaction, localId) {
-  const note = await transaction.getListedNote(localId);
-  if (!note) {
-    return null;
-  }
-  const copies = await transaction.getNotes(matchConflictCopies(localId));
-  if (copies.length > 0) {
-    return {note, copy: maxBy(copies, 'modified')};
-  }
-  const source =
-    note.conflictSourceId &&
-    (await transaction.getListedNote(note.conflictSourceId));
-  return source ? {note: source, copy: note} : null;
-}
 
 function getChoices(note, copy) {
   if (copy.readonly) {
@@ -44,14 +27,22 @@ export class ConflictRepository {
     this.clock = clock;
   }
 
+  /** Tells whether `getConflict` finds a pair, without reading any content. */
+  async hasConflict(localId) {
+    const {database} = this.noteRepository;
+    const ids = await database.read(() => fetchConflictIds(database, localId));
+    return ids !== null;
+  }
+
   /** `localId` is that of a note or of its copy. Returns null without a pair. */
   getConflict(localId) {
     return this.noteRepository.runReadTransaction(async transaction => {
-      const pair = await findPair(transaction, localId);
-      if (!pair) {
+      const ids = await fetchConflictIds(transaction.database, localId);
+      if (!ids) {
         return null;
       }
-      const {note, copy} = pair;
+      const note = await transaction.getListedNote(ids.sourceId);
+      const copy = await transaction.getListedNote(ids.copyId);
       return {
         note: transaction.describeNote(note),
         copy: transaction.describeNote(copy),

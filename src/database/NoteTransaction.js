@@ -43,12 +43,13 @@ export class NoteTransaction {
     this.changedNotesById.set(note.localId, note);
   }
 
-  putConflictCopy(copy) {
-    this.putNote(copy);
-    this.conflicts.push({
-      sourceId: copy.conflictSourceId,
-      copyId: copy.localId,
-    });
+  /** Puts `note`, and its conflict copy if there is one. */
+  putNoteWithCopy({note, copy}) {
+    this.putNote(note);
+    if (copy) {
+      this.putNote(copy);
+      this.conflicts.push({sourceId: note.localId, copyId: copy.localId});
+    }
   }
 
   /** Removes `note` from this device only. */

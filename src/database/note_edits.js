@@ -1,5 +1,6 @@
 import {createConflictCopyTitle, getTitleAfterEdit} from '../markdown/title';
 import {isContentTooLarge, normalizeContent} from '../utils/note_text';
+import {NoticeCode} from './note_codes';
 import {buildNote, getContentForCategory, getDirtyFields} from './note_state';
 import {NoteError, NoteErrorCode} from './NoteError';
 
@@ -45,11 +46,11 @@ export function appendParagraph(content, text) {
   return content + (content.endsWith('\n') ? lineEnding : blankLine) + text;
 }
 
-/** Builds the note that keeps `localVersion`, the text that `source` lost. */
-export function buildConflictCopy({source, localVersion, conflictBase}) {
+/** Returns `{note, copy}`: `source` flagged, and a copy with `localVersion`. */
+export function buildConflict({source, localVersion, conflictBase}) {
   // The category of a read-only note may refuse new notes.
   const category = source.readonly ? '' : source.category;
-  return buildNote({
+  const copy = buildNote({
     title: createConflictCopyTitle(localVersion.title),
     content: getContentForCategory(localVersion, category),
     category,
@@ -58,6 +59,10 @@ export function buildConflictCopy({source, localVersion, conflictBase}) {
     conflictSourceId: source.localId,
     conflictBase,
   });
+  const noticeCode = source.readonly
+    ? NoticeCode.READONLY_CONFLICT
+    : NoticeCode.CONFLICT;
+  return {note: {...source, noticeCode}, copy};
 }
 
 /** Calls `changeNote` for each of `notes` that is not read-only. */

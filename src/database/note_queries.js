@@ -118,8 +118,8 @@ export async function fetchIdsInCategory(database, path) {
     .map(row => row.id);
 }
 
-export async function fetchRemoteIds(database) {
-  const rows = await fetchRows(database, TableName.NOTES, HAS_REMOTE_ID);
+export async function fetchRemoteIds(database, condition) {
+  const rows = await fetchRows(database, TableName.NOTES, condition);
   return rows.map(row => row.remote_id);
 }
 
@@ -130,4 +130,25 @@ export async function fetchLockedTitles(database) {
     fetchRows(database, TableName.LOCKED_TITLES),
   ]);
   return rowLists.flat().map(row => row.title);
+}
+
+/** Finds a pair from either side. A note is paired with its newest copy. */
+export async function fetchConflictIds(database, localId) {
+  const [row] = await fetchRows(
+    database,
+    TableName.NOTES,
+    matchListedIds([localId]),
+  );
+  if (!row) {
+    return null;
+  }
+  const copyIds = await fetchNoteIds(database, matchConflictCopies(localId));
+  if (copyIds.length > 0) {
+    return {sourceId: localId, copyId: copyIds.at(-1)};
+  }
+  const sourceId = row.conflict_source_id;
+  const hasSource =
+    sourceId &&
+    (await fetchNoteCount(database, matchListedIds([sourceId]))) > 0;
+  return hasSource ? {sourceId, copyId: localId} : null;
 }

@@ -1,5 +1,5 @@
-import {NoticeCode, SaveOutcome} from './note_codes';
-import {buildConflictCopy, editContent} from './note_edits';
+import {SaveOutcome} from './note_codes';
+import {buildConflict, editContent} from './note_edits';
 import {matchConflictCopies} from './note_queries';
 import {
   buildNote,
@@ -33,19 +33,13 @@ async function saveToCopy(transaction, note, {start, edited}) {
     const locked = existingCopy.locked || note.locked;
     return applyEdit(transaction, {...existingCopy, locked}, edited);
   }
-  const copy = buildConflictCopy({
+  const conflict = buildConflict({
     source: note,
     localVersion: {...edited, title: note.title},
     conflictBase: getVersion({...note, ...start}),
   });
-  transaction.putConflictCopy(copy);
-  transaction.putNote({
-    ...note,
-    noticeCode: note.readonly
-      ? NoticeCode.READONLY_CONFLICT
-      : NoticeCode.CONFLICT,
-  });
-  return copy;
+  transaction.putNoteWithCopy(conflict);
+  return conflict.copy;
 }
 
 function describeSave(outcome, {localId, content, category}) {

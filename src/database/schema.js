@@ -50,7 +50,12 @@ export const schema = appSchema({
         {name: 'sync_state', type: 'string', isIndexed: true},
         {name: 'failure_code', type: 'string', isOptional: true},
         {name: 'notice_code', type: 'string', isOptional: true},
-        {name: 'conflict_source_id', type: 'string', isOptional: true},
+        {
+          name: 'conflict_source_id',
+          type: 'string',
+          isOptional: true,
+          isIndexed: true,
+        },
       ],
     }),
     // In these two tables, a row has the id of its note.
