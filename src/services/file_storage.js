@@ -59,7 +59,6 @@ function getFileUri(path) {
 export const fileStorage = {
   // iOS changes this path on an app update. Persist only paths relative to it.
   rootDirectory: `${DATA_DIRECTORY}/images`,
-  createDirectory: path => fileSystem.mkdir(path),
   hasFile: path => fileSystem.exists(path),
   copyFile,
   moveFile,
