@@ -1,5 +1,6 @@
 import isString from 'lodash/isString';
 import pickBy from 'lodash/pickBy';
+import {getParentPath} from '../utils/category_path';
 import {
   APP_PASSWORD_PATH,
   getWebdavPath,
@@ -103,7 +104,7 @@ export class NotesServer {
   /** Creates missing parent directories too. An existing directory is no error. */
   async createDirectory(remotePath) {
     const request = {method: 'MKCOL', path: getWebdavPath(remotePath)};
-    const parentPath = remotePath.split('/').slice(0, -1).join('/');
+    const parentPath = getParentPath(remotePath);
     let response = await this.#session.sendRequest(request);
     if (response.status === 409 && parentPath) {
       await this.createDirectory(parentPath);
@@ -121,6 +122,7 @@ export class NotesServer {
       headers: {Depth: '0'},
     });
     assertStatus(response, [207, 404]);
+    // Nextcloud can send 207 before it finds that the file is missing.
     const match = response.text.match(CONTENT_LENGTH_PROPERTY);
     return match && Number(match[1]);
   }
@@ -145,14 +147,14 @@ export class NotesServer {
 
   /** Sends credentials only if `url` is under the server URL. */
   async downloadUrl({url, filePath}) {
-    const request = {method: 'GET', filePath};
     const {href} = new URL(url);
     if (!href.startsWith(`${this.#serverUrl}/`)) {
       return this.downloadExternalUrl({url, filePath});
     }
     const response = await this.#session.transferFile({
-      ...request,
+      method: 'GET',
       path: href.slice(this.#serverUrl.length),
+      filePath,
       isUnauthorizedExpected: true,
     });
     // A note can link to an endpoint that refuses a valid app password, such as
