@@ -3,11 +3,13 @@ import {createFakeServices} from '../../dev/fake_services/create_fake_services';
 import {TEST_LOGIN} from '../../dev/test_login';
 import {NotesServer} from '../../src/api/NotesServer';
 
+const openClients = [];
 const runningServers = [];
 
-afterEach(() =>
-  Promise.all(runningServers.splice(0).map(server => server.close())),
-);
+afterEach(async () => {
+  openClients.splice(0).forEach(notesServer => notesServer.close());
+  await Promise.all(runningServers.splice(0).map(server => server.close()));
+});
 
 /** Starts a fake server that closes after the current test. */
 export async function startServer({basePath, ...options} = {}) {
@@ -24,8 +26,9 @@ export async function createServerFixture({
   const services = createFakeServices();
   const server = await startServer({clock: services.clock, login, notesPath});
   const onUnauthorized = jest.fn();
-  const createNotesServer = () =>
-    new NotesServer({
+
+  function createNotesServer() {
+    const notesServer = new NotesServer({
       serverUrl: server.url,
       loginName: login.loginName,
       appPassword: login.appPassword,
@@ -34,6 +37,10 @@ export async function createServerFixture({
       onUnauthorized,
       timeoutMs,
     });
+    openClients.push(notesServer);
+    return notesServer;
+  }
+
   return {
     ...services,
     server,

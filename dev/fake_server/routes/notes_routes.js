@@ -101,6 +101,7 @@ export function createNotesRoutes(server) {
       config: server.config,
       parameters: body,
     });
+    account.files.createDirectory(posix.join(account.notesPath, note.category));
     response.json(serializeNote(note, account));
   });
 

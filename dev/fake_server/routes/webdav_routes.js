@@ -78,7 +78,7 @@ export function createWebdavRoutes(server) {
     const path = getFilePath(request);
     const isOverwrite = files.hasPath(path);
     if (!files.hasParentDirectory(path)) {
-      throw new HttpError(404, `"${path}" has no parent directory`);
+      throw new HttpError(409, `"${path}" has no parent directory`);
     }
     if (isOverwrite && request.get('If-None-Match') === '*') {
       throw new HttpError(412, `"${path}" already exists`);
