@@ -80,7 +80,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['index.js', 'src/**'],
+      files: ['./index.js', 'src/**'],
       rules: {
         'import/no-extraneous-dependencies': [
           'error',
@@ -119,7 +119,7 @@ module.exports = {
       },
     },
     {
-      files: ['bench/**', 'dev/**', 'test/**', '*.config.js'],
+      files: ['bench/**', 'dev/**', 'scripts/**', 'test/**', '*.config.js'],
       env: {node: true, 'shared-node-browser': true},
     },
     {

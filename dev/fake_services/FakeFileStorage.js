@@ -28,8 +28,6 @@ export class FakeFileStorage {
     );
   }
 
-  async createDirectory() {}
-
   async copyFile(sourcePath, targetPath) {
     this.writeFile(targetPath, this.readFile(sourcePath));
   }

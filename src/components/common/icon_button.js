@@ -4,6 +4,7 @@ import {useStyles} from '../../theme/use_styles';
 import {Icon} from './icon';
 import {Touchable} from './touchable';
 
+/** Shows `icon`, or `children` for a graphic that is more than one icon. */
 export function IconButton({
   icon,
   label,
@@ -13,6 +14,7 @@ export function IconButton({
   isSelected,
   isDisabled,
   style,
+  children,
   ...props
 }) {
   const styles = useStyles(createStyles);
@@ -28,12 +30,14 @@ export function IconButton({
         style,
       ]}
       {...props}>
-      <Icon
-        color={isSelected ? 'primary' : color}
-        fill={fill}
-        size={size}
-        source={icon}
-      />
+      {children ?? (
+        <Icon
+          color={isSelected ? 'primary' : color}
+          fill={fill}
+          size={size}
+          source={icon}
+        />
+      )}
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import {useTheme} from 'react-native-paper';
-import {useServices} from './app_context';
+import {useServices, useStores} from './app_context';
 
 // Shorter than the native menu's delay, so that opening it is not also a press.
 const LONG_PRESS_DELAY_MS = 300;
@@ -10,18 +10,23 @@ const LONG_PRESS_DELAY_MS = 300;
  * the platform's menu and to screen readers. `renderTarget` receives the props
  * for the touchable that opens the menu.
  */
-export function LongPressMenu({actions, renderTarget}) {
+export function LongPressMenu({actions, borderRadius, renderTarget}) {
   const {NativeMenu} = useServices();
+  const {lockStore} = useStores();
   const {dark} = useTheme();
 
   function runAction(actionId) {
-    actions.find(action => action.id === actionId).run();
+    // Android's menu is a window of its own, and stays open above the Lock screen.
+    if (!lockStore.isAppLocked) {
+      actions.find(action => action.id === actionId).run();
+    }
   }
 
   return (
     <NativeMenu
       actions={actions}
       onSelect={runAction}
+      style={{borderRadius}}
       theme={dark ? 'dark' : 'light'}>
       {renderTarget({
         accessibilityActions: actions

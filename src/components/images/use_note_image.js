@@ -1,0 +1,50 @@
+import {useEffect, useState} from 'react';
+import {Image} from 'react-native';
+import {useStores} from '../common/app_context';
+
+async function loadSizedImage(imageStore, request) {
+  const image = await imageStore.loadImage(request);
+  if (image.state !== 'loaded') {
+    return image;
+  }
+  return new Promise(resolve => {
+    Image.getSize(
+      image.uri,
+      (width, height) =>
+        resolve({...image, width, aspectRatio: width / height}),
+      () => resolve({state: 'unavailable'}),
+    );
+  });
+}
+
+/** Returns the image's state, and a function that loads it at the user's request. */
+export function useNoteImage({source, category, remoteId}) {
+  const {imageStore} = useStores();
+  const [image, setImage] = useState({state: 'loading'});
+  const [requestCount, setRequestCount] = useState(0);
+
+  useEffect(() => {
+    let isCurrent = true;
+    const allowExternal = requestCount > 0;
+    loadSizedImage(imageStore, {
+      source,
+      category,
+      remoteId,
+      allowExternal,
+    }).then(loadedImage => {
+      if (isCurrent) {
+        setImage(loadedImage);
+      }
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [category, imageStore, remoteId, requestCount, source]);
+
+  function requestImage() {
+    setImage({state: 'loading'});
+    setRequestCount(requestCount + 1);
+  }
+
+  return [image, requestImage];
+}

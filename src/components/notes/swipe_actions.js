@@ -1,0 +1,80 @@
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {RADIUS, SIZE, SPACING} from '../../theme/layout';
+import {useStyles} from '../../theme/use_styles';
+import {IconButton} from '../common/icon_button';
+
+/** Reveals a round button for each action on a left swipe. The swipe itself never acts. */
+export function SwipeActions({itemId, actions, isEnabled, children}) {
+  const styles = useStyles(createStyles);
+  const swipeableRef = useRef(null);
+  // The buttons mount on the first drag, which keeps cards cheap to scroll.
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  // The list recycles this component for another item.
+  useEffect(() => {
+    swipeableRef.current.reset();
+    setIsRevealed(false);
+  }, [itemId]);
+
+  function runAction(action) {
+    swipeableRef.current.close();
+    action.run();
+  }
+
+  function renderButtons() {
+    const width = actions.length * (SIZE.control + SPACING.md);
+    return (
+      <View style={[styles.buttons, {width}]}>
+        {isRevealed &&
+          actions.map(action => (
+            <IconButton
+              color={action.isDestructive ? 'error' : 'primary'}
+              icon={action.icon}
+              isDisabled={action.isDisabled}
+              key={action.id}
+              label={action.title}
+              onPress={() => runAction(action)}
+              style={[
+                styles.button,
+                action.isDestructive && styles.destructive,
+              ]}
+            />
+          ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      childrenContainerStyle={styles.content}
+      enabled={isEnabled}
+      onSwipeableClose={() => setIsRevealed(false)}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      overshootFriction={8}
+      ref={swipeableRef}
+      renderRightActions={renderButtons}>
+      {children}
+    </Swipeable>
+  );
+}
+
+function createStyles(colors) {
+  return StyleSheet.create({
+    content: {paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg},
+    buttons: {
+      alignItems: 'center',
+      flexDirection: 'row',
+      gap: SPACING.sm,
+      paddingBottom: SPACING.sm,
+    },
+    button: {
+      backgroundColor: colors.primaryContainer,
+      borderRadius: RADIUS.full,
+      height: SIZE.control,
+      width: SIZE.control,
+    },
+    destructive: {backgroundColor: colors.errorContainer},
+  });
+}

@@ -1,0 +1,94 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {StyleSheet, View} from 'react-native';
+import {DISABLED_OPACITY, SIZE, SPACING} from '../../theme/layout';
+import {AppText} from '../common/app_text';
+import {Icon} from '../common/icon';
+import {SwitchIndicator} from '../common/switch_indicator';
+import {Touchable} from '../common/touchable';
+
+function RowText({title, description, color}) {
+  return (
+    <View style={styles.text}>
+      <AppText color={color}>{title}</AppText>
+      {description && (
+        <AppText color="onSurfaceVariant" variant="metadata">
+          {description}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** A row that is not a control itself. `graphic` is an element. */
+export function StatusRow({graphic, title, description, children}) {
+  return (
+    <View style={[styles.row, styles.statusRow]}>
+      {graphic}
+      <RowText description={description} title={title} />
+      {children}
+    </View>
+  );
+}
+
+export function ButtonRow({
+  icon,
+  title,
+  description,
+  color,
+  children,
+  ...props
+}) {
+  return (
+    <Touchable style={styles.row} {...props}>
+      <Icon color={color} source={icon} />
+      <RowText color={color} description={description} title={title} />
+      {children}
+    </Touchable>
+  );
+}
+
+export function LinkRow({value, ...props}) {
+  return (
+    <ButtonRow {...props}>
+      {value && (
+        <AppText
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      <Icon size={SIZE.mediumIcon} source={ChevronRight} />
+    </ButtonRow>
+  );
+}
+
+export function SwitchRow({isChecked, isDisabled, ...props}) {
+  return (
+    <ButtonRow
+      aria-checked={isChecked}
+      isDisabled={isDisabled}
+      role="switch"
+      {...props}>
+      <View style={isDisabled && styles.disabled}>
+        <SwitchIndicator isChecked={isChecked} />
+      </View>
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.md,
+    minHeight: SIZE.control,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  // The button at the end of the row has padding of its own.
+  statusRow: {paddingRight: SPACING.xs},
+  text: {flex: 1},
+  value: {maxWidth: '45%'},
+  disabled: {opacity: DISABLED_OPACITY},
+});
