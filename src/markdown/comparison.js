@@ -1,4 +1,5 @@
 import {diffArrays} from 'diff';
+import chunk from 'lodash/chunk';
 import {
   createHunks,
   findLineHunks,
@@ -10,6 +11,8 @@ export {mergeTexts} from './text_merge';
 
 const CONTEXT_LINE_COUNT = 2;
 const MIN_COLLAPSED_LINE_COUNT = 2;
+// A longer run of changed lines has several lines in each row.
+const MAX_ROW_COUNT_PER_RUN = 20000;
 
 // Beyond these limits, changed lines are shown without their changed words.
 const MAX_WORD_DIFF_ROW_COUNT = 200;
@@ -54,10 +57,14 @@ function markChangedWords(serverRow, localRow) {
 }
 
 function createLineRows(type, lines, startIndex, endIndex) {
-  return lines.slice(startIndex, endIndex).map((line, index) => ({
+  const linesPerRow = Math.ceil(
+    (endIndex - startIndex) / MAX_ROW_COUNT_PER_RUN,
+  );
+  const groups = chunk(lines.slice(startIndex, endIndex), linesPerRow);
+  return groups.map((group, index) => ({
     key: `${type}-${startIndex + index}`,
     type,
-    text: removeLineEnding(line),
+    text: removeLineEnding(group.join('')),
     changedRanges: [],
   }));
 }

@@ -2,6 +2,8 @@ import {diffArrays} from 'diff';
 
 // The diff is quadratic when many lines are reordered or repeated.
 const DIFF_TIMEOUT_MS = 250;
+// The timeout does not interrupt the indexing of the lines.
+export const MAX_DIFF_LINE_COUNT = 50000;
 
 /** Returns the lines of `text`, each with its line ending. */
 export function splitLines(text) {
@@ -45,8 +47,8 @@ function isSameLine(oldLine, newLine) {
 
 /**
  * Returns the ranges of lines that differ by more than their line ending, as
- * hunks {oldStart, oldEnd, newStart, newEnd}. After a timeout, one hunk covers
- * everything from the first difference to the last.
+ * hunks {oldStart, oldEnd, newStart, newEnd}. When the diff would be too slow,
+ * one hunk covers everything from the first difference to the last.
  */
 export function findLineHunks(oldLines, newLines) {
   let start = 0;
@@ -67,12 +69,14 @@ export function findLineHunks(oldLines, newLines) {
     newEnd -= 1;
   }
 
+  const enclosingHunk = {oldStart: start, oldEnd, newStart: start, newEnd};
+  if (Math.max(oldEnd, newEnd) - start > MAX_DIFF_LINE_COUNT) {
+    return [enclosingHunk];
+  }
   const changes = diffArrays(
     oldLines.slice(start, oldEnd).map(removeLineEnding),
     newLines.slice(start, newEnd).map(removeLineEnding),
     {timeout: DIFF_TIMEOUT_MS},
   );
-  return changes
-    ? createHunks(changes, start)
-    : [{oldStart: start, oldEnd, newStart: start, newEnd}];
+  return changes ? createHunks(changes, start) : [enclosingHunk];
 }

@@ -2,13 +2,12 @@ import range from 'lodash/range';
 import zip from 'lodash/zip';
 import {diff3Merge} from 'node-diff3';
 import {detectLineEnding} from './editing/line_endings';
-import {findLineHunks, splitLines} from './line_diff';
+import {findLineHunks, MAX_DIFF_LINE_COUNT, splitLines} from './line_diff';
 
 // node-diff3 cannot be interrupted, and its time grows with the product of the
 // repeated lines and the changes. It therefore merges tokens that never repeat
 // in the base: a kept line is its index in the base, and a new line its text.
 
-const MAX_LINE_COUNT = 50000;
 const CONFLICT = Symbol('conflict');
 
 function tokenizeLines(baseLines, lines) {
@@ -80,14 +79,14 @@ function joinLines(lines, lineEnding) {
 
 /**
  * Returns the three-way merge of both texts, or null when both changed the same
- * lines, `baseText` is null, or a text has more than MAX_LINE_COUNT lines.
+ * lines, `baseText` is null, or a text has more than MAX_DIFF_LINE_COUNT lines.
  */
 export function mergeTexts({baseText, serverText, localText}) {
   if (baseText === null) {
     return null;
   }
   const allLines = [baseText, serverText, localText].map(splitLines);
-  if (allLines.some(lines => lines.length > MAX_LINE_COUNT)) {
+  if (allLines.some(lines => lines.length > MAX_DIFF_LINE_COUNT)) {
     return null;
   }
   const [baseLines, ...sideLines] = allLines;

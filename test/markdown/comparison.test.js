@@ -96,6 +96,12 @@ test('shows every line of two texts whose diff times out', () => {
   expect(getSideLines(rows, 'server')).toEqual(reversedLines);
 });
 
+test('puts several lines in a row when a change is very long', () => {
+  const rows = compareTexts({serverText: '', localText: 'a\n'.repeat(60000)});
+
+  expect(formatRows(rows)).toEqual(times(20000, () => '+a\na\na'));
+});
+
 describe('any two texts', () => {
   const OPTIONS = {seed: 7, numRuns: 300};
   const lines = fc.array(fc.constantFrom('', 'a', 'a b', 'c'), {

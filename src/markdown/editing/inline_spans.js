@@ -6,8 +6,10 @@
 const CONTEXT_LENGTH = 1000;
 const MAX_NESTING_DEPTH = 8;
 
+// An escape, a code span, a link or image, or a run of emphasis markers. The lazy
+// quantifier is bounded because Hermes scans to its maximum before it matches.
 const TOKEN_PATTERN =
-  /\\.|(`{1,3}).+?\1|(!?)\[([^[\]]*)\]\((?:[^()]*\([^()]*\))?[^()]*\)|(\*{1,6}|_{1,6})/g;
+  /\\.|(`{1,3}).{1,1000}?\1|(!?)\[([^[\]]*)\]\((?:[^()]*\([^()]*\))?[^()]*\)|(\*{1,6}|_{1,6})/g;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{M}\p{N}]/u;
 
 export function isWordCharacter(character = '') {
