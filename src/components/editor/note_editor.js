@@ -1,10 +1,10 @@
 import {useImperativeHandle, useRef} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {FormattingToolbar} from '../keyboard/formatting_toolbar';
 import {NoteTextInput} from './note_text_input';
 import {useEditorSession} from './use_editor_session';
 import {useScrollToCursor} from './use_scroll_to_cursor';
-import {useStableCallback} from './use_stable_callback';
 
 /**
  * The markdown input with its toolbar. It must reach the bottom of the window,
@@ -19,8 +19,8 @@ export function NoteEditor({ref, livePreview, onInsertImage, ...sessionProps}) {
   const {width, height} = useWindowDimensions();
   const inputRef = useRef(null);
   const handleInputLayout = useScrollToCursor(inputRef, session);
-  const handleInsertImage = useStableCallback(() => onInsertImage());
-  const handleToggleFormat = useStableCallback(format => {
+  const handleInsertImage = useLatestCallback(() => onInsertImage());
+  const handleToggleFormat = useLatestCallback(format => {
     inputRef.current.focus();
     session.toggleFormat(format);
   });

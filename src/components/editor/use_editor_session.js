@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {EditorSession} from '../../markdown/editing/EditorSession';
-import {useStableCallback} from './use_stable_callback';
 
 /** Creates an `EditorSession` at mount, and returns it with its current snapshot. */
 export function useEditorSession({
@@ -10,8 +10,8 @@ export function useEditorSession({
   onCursorChange,
   onHistoryChange,
 }) {
-  const handleChangeText = useStableCallback(onChangeText);
-  const handleUpdate = useStableCallback(publishSnapshot);
+  const handleChangeText = useLatestCallback(onChangeText);
+  const handleUpdate = useLatestCallback(publishSnapshot);
   const [session] = useState(
     () =>
       new EditorSession({

@@ -7,9 +7,10 @@ import {Platform} from 'react-native';
 const LAYOUT_DEBOUNCE_MS = 150;
 
 /**
- * Returns an `onLayout` handler that keeps the cursor visible when the keyboard
- * or the live preview shrinks the input. Android does this itself. On iOS,
- * React Native scrolls to the cursor only when it sets text, focus or selection.
+ * Scrolls to the initial cursor, and returns an `onLayout` handler that keeps
+ * the cursor visible when the keyboard or the live preview shrinks the input.
+ * Android does the latter itself. On iOS, React Native scrolls to the cursor
+ * only when it sets the text, the focus or the selection.
  */
 export function useScrollToCursor(inputRef, session) {
   const heightRef = useRef(0);
@@ -22,6 +23,14 @@ export function useScrollToCursor(inputRef, session) {
     [inputRef, session],
   );
   useLayoutEffect(() => scrollToCursor.cancel, [scrollToCursor]);
+
+  // `autoFocus` scrolls before the initial selection is applied, so focus again.
+  useLayoutEffect(() => {
+    if (session.getCursorOffset() > 0) {
+      inputRef.current.blur();
+      inputRef.current.focus();
+    }
+  }, [inputRef, session]);
 
   return function handleLayout(event) {
     const {height} = event.nativeEvent.layout;

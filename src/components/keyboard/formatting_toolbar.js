@@ -40,6 +40,7 @@ export const FormattingToolbar = memo(function FormattingToolbar({
       <ScrollView
         aria-label="Formatting"
         contentContainerStyle={styles.buttons}
+        fadingEdgeLength={SPACING.xxxl}
         horizontal
         keyboardShouldPersistTaps="always"
         role="toolbar"
@@ -68,9 +69,8 @@ function createStyles(colors) {
     },
     buttons: {
       flexGrow: 1,
-      gap: SPACING.xs,
       justifyContent: 'center',
-      padding: SPACING.xs,
+      paddingVertical: SPACING.xs,
     },
   });
 }
