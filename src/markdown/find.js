@@ -1,6 +1,8 @@
 import {findMatchRanges, foldText, parseQuery} from '../utils/search_text';
 import {parseRowContent} from './row_content';
 
+const CHARACTERS_PER_LINE = 40;
+
 // Each keystroke searches the same rows, which are parsed and folded once.
 const textCache = new WeakMap();
 
@@ -29,8 +31,7 @@ function selectTerms(rowTexts, query) {
 
 /**
  * Finds `query` in the displayed text of `rows`. Each match has its `rowIndex`,
- * its `start` and `end` in that row's text, and `relativePosition`, from 0 at
- * the start of the row to 1 at its end.
+ * and its `start` and `end` in that row's text.
  */
 export function findMatches(rows, query) {
   if (parseQuery(query).length === 0) {
@@ -46,7 +47,18 @@ export function findMatches(rows, query) {
       rowIndex,
       start,
       end,
-      relativePosition: start / text.length,
     }));
   });
+}
+
+function estimateLineCount(text) {
+  return text.split('\n').length + text.length / CHARACTERS_PER_LINE;
+}
+
+/** Estimates where `match` is in its row, from 0 at the top to 1 at the bottom. */
+export function estimateMatchPosition(rows, {rowIndex, start}) {
+  const {text} = getRowTexts(rows)[rowIndex];
+  return (
+    (estimateLineCount(text.slice(0, start)) - 1) / estimateLineCount(text)
+  );
 }

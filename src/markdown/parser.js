@@ -2,6 +2,10 @@ import MarkdownIt from 'markdown-it';
 import {getFrontMatterLength} from './front_matter';
 
 const WIKI_LINK = /\[\[([^[\]|\n]+)(?:\|([^[\]\n]*))?\]\]/y;
+// Matches every mark, line break and bare address. Other text skips the parser.
+const POSSIBLE_INLINE_SYNTAX = /[*_~`[<&\\\n\0@/]|\.\S/;
+const BLOCK_MARK =
+  /^[ \t\u00a0\ufeff>]*(?:#{1,6}|[-+*>]|\d{1,9}[.)])[ \u00a0]+/gm;
 
 /** Inline rule for `[[Title]]` and `[[Title|label]]`. */
 function parseWikiLink(state, isSilent) {
@@ -26,6 +30,13 @@ function parseWikiLink(state, isSilent) {
 export const markdownIt = new MarkdownIt({linkify: true, breaks: true});
 markdownIt.inline.ruler.after('link', 'wiki_link', parseWikiLink);
 
+/** Text pasted from a web page can have non-breaking spaces around its marks. */
+function normalizeMarkSpaces(text) {
+  return text.includes('\u00a0')
+    ? text.replace(BLOCK_MARK, mark => mark.replace(/\u00a0/g, ' '))
+    : text;
+}
+
 /**
  * Parses the block structure only, which is a fraction of the cost of a full
  * parse. Line numbers in `token.map` refer to `content`. Front matter produces
@@ -34,7 +45,7 @@ markdownIt.inline.ruler.after('link', 'wiki_link', parseWikiLink);
 export function parseBlocks(content) {
   const bodyOffset = getFrontMatterLength(content);
   const blankLines = content.slice(0, bodyOffset).replace(/[^\r\n]+/g, ' ');
-  const source = (blankLines + content.slice(bodyOffset))
+  const source = normalizeMarkSpaces(blankLines + content.slice(bodyOffset))
     .replace(/^\ufeff/, '')
     .replace(/\r\n?/g, '\n');
   const tokens = [];
@@ -43,8 +54,15 @@ export function parseBlocks(content) {
   return {tokens, references: environment.references};
 }
 
+export function createTextToken(content) {
+  return {type: 'text', nesting: 0, content};
+}
+
 /** Parses the text of one block, with the `references` from `parseBlocks`. */
 export function parseInline(text, references) {
+  if (!POSSIBLE_INLINE_SYNTAX.test(text)) {
+    return [createTextToken(text)];
+  }
   return markdownIt.parseInline(text, {references})[0].children;
 }
 

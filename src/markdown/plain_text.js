@@ -10,7 +10,6 @@ const FENCE = /^(?:`{3,}(?=[^`]*$)|~{3,})/;
 const UNDERLINE_OR_TABLE_RULE = /^(?:=+|(?=.*\|)(?=.*-)[-|:\s]+)$/;
 const LONG_DESTINATION = /\]\([^\s()]{200,}\)/g;
 const POSSIBLE_BLOCK_MARK = /^[-+*_#>[\d]/;
-const POSSIBLE_INLINE_MARK = /[*_~`[<&\\]/;
 const SPACES_AND_CONTROLS = /[\s\p{Cc}]+/gu;
 
 /** Replaces each run of whitespace and control characters with one space. */
@@ -61,9 +60,6 @@ function stripBlockMarks(text) {
 }
 
 function stripInlineMarks(text, getReferences) {
-  if (!POSSIBLE_INLINE_MARK.test(text)) {
-    return text;
-  }
   const references = text.includes('[') ? getReferences() : undefined;
   return parseInline(text, references).map(getTokenText).join('');
 }

@@ -1,13 +1,19 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import dropWhile from 'lodash/dropWhile';
-import {decodePercent, getTokenText, parseInline} from './parser';
-
-function createText(content) {
-  return {type: 'text', nesting: 0, content};
-}
+import {
+  createTextToken,
+  decodePercent,
+  getTokenText,
+  parseInline,
+} from './parser';
 
 function createClosingToken() {
   return {type: 'close', nesting: -1, content: ''};
+}
+
+function createImageToken(token) {
+  const alt = token.children.map(getTokenText).join('');
+  return {type: 'image', nesting: 0, meta: {source: token.attrGet('src'), alt}};
 }
 
 function wrapTokens(type, tokens, meta) {
@@ -49,35 +55,32 @@ function separateImages(tokens) {
       return;
     }
     group.push(...openSpans.map(createClosingToken));
-    separatedTokens.push(...createTextGroup(group), createImage(token));
+    separatedTokens.push(...createTextGroup(group), createImageToken(token));
     group = [...openSpans];
     // A tap on an image enlarges it, so a link around it needs its own text.
     if (
       tokens[index - 1]?.type === 'link_open' &&
       tokens[index + 1].type === 'link_close'
     ) {
-      group.push(createText(decodePercent(tokens[index - 1].attrGet('href'))));
+      group.push(
+        createTextToken(decodePercent(tokens[index - 1].attrGet('href'))),
+      );
     }
   });
   return [...separatedTokens, ...createTextGroup(group)];
-}
-
-function createImage(token) {
-  const alt = token.children.map(getTokenText).join('');
-  return {type: 'image', nesting: 0, meta: {source: token.attrGet('src'), alt}};
 }
 
 function parseText(text, references) {
   return separateImages(parseInline(text, references));
 }
 
-function parseTable({tableRows, columnWidths, references}) {
+function parseTable({tableRows, references}) {
   return tableRows.flatMap(({cells, isHeader}) => {
     const cellTokens = cells.flatMap(({text, alignment}, columnIndex) =>
       wrapTokens('td', parseText(text, references), {
         isHeader,
         alignment,
-        columnWidth: columnWidths[columnIndex],
+        columnIndex,
       }),
     );
     return wrapTokens('tr', cellTokens, {isHeader});
@@ -92,7 +95,7 @@ function parseRow(row) {
     case 'table':
       return parseTable(row);
     default:
-      return wrapTokens('textgroup', [createText(row.text)]);
+      return wrapTokens('textgroup', [createTextToken(row.text)]);
   }
 }
 

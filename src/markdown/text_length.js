@@ -1,6 +1,7 @@
+import {getUtf8ByteCount} from '../utils/note_text';
+
 // East Asian scripts. An emoji already counts twice, as two code units.
 const WIDE_CHARACTER = /[\u2e80-\ud7a3\uf900-\ufaff\uff00-\uff60]/g;
-const MAX_BYTES_PER_CODE_UNIT = 3;
 
 /** Estimates the displayed width of `text`, in Latin characters. */
 export function estimateWidth(text) {
@@ -17,26 +18,15 @@ export function takeCodePoints(text, maxCount) {
     .join('');
 }
 
-function countUtf8Bytes(character) {
-  const codePoint = character.codePointAt(0);
-  if (codePoint < 0x80) {
-    return 1;
-  }
-  if (codePoint < 0x800) {
-    return 2;
-  }
-  return codePoint < 0x10000 ? 3 : 4;
-}
-
 /** Returns the code points of `text` that fit in `maxBytes` of UTF-8. */
 export function takeUtf8Bytes(text, maxBytes) {
-  if (text.length * MAX_BYTES_PER_CODE_UNIT <= maxBytes) {
+  if (getUtf8ByteCount(text) <= maxBytes) {
     return text;
   }
   let byteCount = 0;
   let length = 0;
   for (const character of text) {
-    byteCount += countUtf8Bytes(character);
+    byteCount += getUtf8ByteCount(character);
     if (byteCount > maxBytes) {
       break;
     }

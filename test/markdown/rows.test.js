@@ -79,6 +79,12 @@ test.each([
   },
 );
 
+test('accepts a non-breaking space after a mark, and keeps one in the text', () => {
+  const content = '#\u00a0Run\n-\u00a0[\u00a0]\u00a010\u00a0km\n\n>\u00a0Go';
+
+  expect(getTexts(content)).toEqual(['Run', '10\u00a0km', 'Go']);
+});
+
 test('keeps a row for an empty list item', () => {
   expect(getTexts('- a\n-\n- b')).toEqual(['a', '', 'b']);
 });

@@ -56,7 +56,8 @@ export function BlockText({row, parentNodes, children}) {
   const isChecked = row.hasCheckbox && row.containers.at(-1).checkbox.isChecked;
   const isSecondary =
     isChecked || isQuotedParagraph(row) || row.type === 'frontMatter';
-  const startAlignment = isRowReversed(row) ? 'right' : 'left';
+  const startAlignment =
+    isRowReversed(row) && row.type !== 'code' ? 'right' : 'left';
   return (
     <AppText
       aria-level={row.level}

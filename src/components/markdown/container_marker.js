@@ -1,11 +1,13 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {RADIUS, SIZE} from '../../theme/layout';
+import {RADIUS, SIZE, SPACING} from '../../theme/layout';
 import {TEXT_STYLES} from '../../theme/typography';
 import {useStyles} from '../../theme/use_styles';
 import {AppText} from '../common/app_text';
 import {Checkbox} from './checkbox';
 import {isRowReversed} from './row_layout';
 
+// Deeper levels are not indented further, so that their text stays on screen.
+const MAX_VISIBLE_DEPTH = 6;
 const BULLET_SIZE = 6;
 const QUOTE_BAR_WIDTH = 3;
 // In points, in the note font.
@@ -32,13 +34,17 @@ export function ContainerMarker({row, depth, gap, label, onToggleCheckbox}) {
   const container = row.containers[depth];
   const isContinued = depth < row.continuedCount;
   const gapStyle = {marginTop: gap};
+  const innerCount = row.containers.length - 1 - depth;
 
+  if (innerCount >= MAX_VISIBLE_DEPTH) {
+    return null;
+  }
   if (container.type === 'quote') {
     return <View style={[styles.quoteBar, !isContinued && gapStyle]} />;
   }
   const width = getMarkerWidth(container, fontScale);
   if (isContinued) {
-    return <View style={{width}} />;
+    return <View style={innerCount > 0 ? styles.indent : {width}} />;
   }
   if (container.checkbox) {
     return (
@@ -78,6 +84,7 @@ export function ContainerMarker({row, depth, gap, label, onToggleCheckbox}) {
 function createStyles(colors) {
   return StyleSheet.create({
     quoteBar: {backgroundColor: colors.accent, width: QUOTE_BAR_WIDTH},
+    indent: {width: SPACING.md},
     number: {fontVariant: ['tabular-nums'], textAlign: 'right'},
     reversedNumber: {textAlign: 'left'},
     rightToLeft: {writingDirection: 'rtl'},

@@ -4,10 +4,12 @@ import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, SIZE, SPACING} from '../../theme/layout';
 import {useStyles} from '../../theme/use_styles';
+import {formatNumber} from '../../utils/format';
 import {AppText} from '../common/app_text';
 import {AppTextInput} from '../common/app_text_input';
 import {IconButton} from '../common/icon_button';
 import {useAnnouncement} from '../common/use_announcement';
+import {HeaderBar} from '../header/header_bar';
 
 // Leaves room for the query beside the count at the largest text sizes.
 const MAX_STATUS_FONT_SCALE = 1.3;
@@ -18,7 +20,7 @@ function formatStatus({query, matchCount, activeMatchIndex}) {
   }
   return matchCount === 0
     ? 'No matches'
-    : `${activeMatchIndex + 1} of ${matchCount}`;
+    : `${formatNumber(activeMatchIndex + 1)} of ${formatNumber(matchCount)}`;
 }
 
 /** Replaces the note's header row while finding. `find` comes from useFind. */
@@ -27,7 +29,7 @@ export function FindBar({find, onClose, autoFocus}) {
   const status = formatStatus(find);
   useAnnouncement(status);
   return (
-    <View style={styles.bar}>
+    <HeaderBar>
       <IconButton icon={X} label="Close find" onPress={onClose} />
       <View style={styles.field}>
         <AppTextInput
@@ -59,18 +61,12 @@ export function FindBar({find, onClose, autoFocus}) {
         label="Next match"
         onPress={find.selectNextMatch}
       />
-    </View>
+    </HeaderBar>
   );
 }
 
 function createStyles(colors) {
   return StyleSheet.create({
-    bar: {
-      alignItems: 'center',
-      flexDirection: 'row',
-      minHeight: SIZE.control,
-      paddingHorizontal: SPACING.xs,
-    },
     field: {
       alignItems: 'center',
       backgroundColor: colors.surfaceVariant,

@@ -1,6 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import groupBy from 'lodash/groupBy';
 import {
+  useEffect,
   useImperativeHandle,
   useLayoutEffect,
   useMemo,
@@ -8,15 +9,19 @@ import {
   useState,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import {findMatches} from '../../markdown/find';
 import {findRowIndex, parseRows} from '../../markdown/rows';
-import {RADIUS, SPACING} from '../../theme/layout';
-import {useStyles} from '../../theme/use_styles';
+import {SPACING} from '../../theme/layout';
+import {
+  getFirstVisibleOffset,
+  scrollToMatch,
+  scrollToSourceOffset,
+} from './list_scrolling';
 import {RenderImageContext} from './markdown_image';
 import {PreviewRow} from './preview_row';
+import {PreviewSurface} from './preview_surface';
 import {getRowGap} from './row_layout';
-import {useMatchScrolling} from './use_match_scrolling';
-import {useStableCallback} from './use_stable_callback';
 
 function getRowKey(_, index) {
   return String(index);
@@ -47,8 +52,9 @@ export function MarkdownPreview({
   onOpenNoteLink,
   onMatchCountChange,
 }) {
-  const styles = useStyles(createStyles);
+  const isLive = variant === 'live';
   const listRef = useRef(null);
+  const [isListLoaded, setIsListLoaded] = useState(false);
   const rows = useMemo(() => parseRows(content, title), [content, title]);
   // Starting at row 0 would scroll the header out of view.
   const [initialRowIndex] = useState(
@@ -61,31 +67,31 @@ export function MarkdownPreview({
   );
   const matchesByRow = useMemo(() => groupBy(matches, 'rowIndex'), [matches]);
   const activeMatch = matches[activeMatchIndex];
-  const handleListLoad = useMatchScrolling({
-    listRef,
-    activeMatch,
-    findQuery,
-    activeMatchIndex,
-  });
   useLayoutEffect(() => {
     onMatchCountChange?.(matches.length);
   }, [matches.length, onMatchCountChange]);
 
+  // The list scrolls when another match is selected, not when `content` changes.
+  const scrollToActiveMatch = useLatestCallback(async () => {
+    if (activeMatch && listRef.current) {
+      await scrollToMatch(listRef.current, rows, activeMatch);
+    }
+  });
+  useEffect(() => {
+    if (isListLoaded) {
+      // A long jump can stop short, because rows are measured as they mount.
+      scrollToActiveMatch().then(scrollToActiveMatch);
+    }
+  }, [isListLoaded, findQuery, activeMatchIndex, scrollToActiveMatch]);
+
   useImperativeHandle(ref, () => ({
-    getFirstVisibleOffset: () =>
-      rows[listRef.current.getFirstVisibleIndex()]?.offset ?? 0,
-    scrollToOffset(sourceOffset) {
-      const index = findRowIndex(rows, sourceOffset);
-      if (index === 0) {
-        listRef.current.scrollToTop({animated: false});
-      } else {
-        listRef.current.scrollToIndex({index, animated: false});
-      }
-    },
+    getFirstVisibleOffset: () => getFirstVisibleOffset(listRef.current, rows),
+    scrollToOffset: offset =>
+      scrollToSourceOffset(listRef.current, rows, offset),
   }));
 
-  const toggleCheckbox = useStableCallback(onToggleCheckbox);
-  const openLink = useStableCallback(({url, noteLink}) =>
+  const toggleCheckbox = useLatestCallback(onToggleCheckbox);
+  const openLink = useLatestCallback(({url, noteLink}) =>
     url ? onOpenUrl(url) : onOpenNoteLink(noteLink),
   );
 
@@ -101,36 +107,26 @@ export function MarkdownPreview({
   );
 
   return (
-    <View style={styles[variant]}>
+    <PreviewSurface isLive={isLive}>
       <RenderImageContext value={renderImage}>
         <FlashList
           contentContainerStyle={{paddingBottom: bottomPadding}}
           data={rows}
           getItemType={getRowType}
           initialScrollIndex={initialRowIndex}
-          keyboardDismissMode={variant === 'live' ? 'none' : 'on-drag'}
-          keyboardShouldPersistTaps={variant === 'live' ? 'always' : 'handled'}
+          keyboardDismissMode={isLive ? 'none' : 'on-drag'}
+          keyboardShouldPersistTaps={isLive ? 'always' : 'handled'}
           keyExtractor={getRowKey}
           ListHeaderComponent={<View style={styles.header}>{header}</View>}
-          onLoad={handleListLoad}
+          onLoad={() => setIsListLoaded(true)}
           ref={listRef}
           renderItem={renderRow}
         />
       </RenderImageContext>
-    </View>
+    </PreviewSurface>
   );
 }
 
-function createStyles(colors) {
-  return StyleSheet.create({
-    page: {backgroundColor: colors.background, flex: 1},
-    live: {
-      backgroundColor: colors.noteSurface,
-      borderTopLeftRadius: RADIUS.floatingButton,
-      borderTopRightRadius: RADIUS.floatingButton,
-      flex: 1,
-      overflow: 'hidden',
-    },
-    header: {paddingBottom: SPACING.md, paddingHorizontal: SPACING.xl},
-  });
-}
+const styles = StyleSheet.create({
+  header: {paddingBottom: SPACING.md, paddingHorizontal: SPACING.xl},
+});

@@ -100,8 +100,11 @@ function createRules({row, matches, activeMatch, onOpenLink, styles}) {
         {children}
       </TableRow>
     ),
-    td: ({index, sourceMeta: {isHeader, columnWidth}}, children) => (
-      <TableCell columnWidth={columnWidth} isHeader={isHeader} key={index}>
+    td: ({index, sourceMeta: {isHeader, columnIndex}}, children) => (
+      <TableCell
+        columnWidth={row.columnWidths[columnIndex]}
+        isHeader={isHeader}
+        key={index}>
         {children}
       </TableCell>
     ),
@@ -121,8 +124,15 @@ export function RowBody({row, tokens, matches = [], activeMatch, onOpenLink}) {
       {tokensToAST(tokens)}
     </Markdown>
   );
+  // The key resets the scroll position when the list recycles the row.
   return SCROLLING_ROW_TYPES.includes(row.type) ? (
-    <ScrollingBlock row={row}>{body}</ScrollingBlock>
+    <ScrollingBlock
+      activeMatch={activeMatch}
+      key={row.line}
+      row={row}
+      tokens={tokens}>
+      {body}
+    </ScrollingBlock>
   ) : (
     body
   );

@@ -19,17 +19,12 @@ function isListContinued({containers, continuedCount}) {
 }
 
 function getTextDistance(row, previousRow) {
-  if (row.type === 'heading') {
+  const types = [row.type, previousRow.type];
+  if (row.type === 'heading' || types.includes('divider')) {
     return SPACING.xl;
   }
-  if (row.type === 'divider' || previousRow.type === 'divider') {
-    return SPACING.xl;
-  }
-  return isListContinued(row) &&
-    row.type === 'paragraph' &&
-    previousRow.type === 'paragraph'
-    ? SPACING.xs
-    : SPACING.md;
+  const isBetweenParagraphs = types.every(type => type === 'paragraph');
+  return isBetweenParagraphs && isListContinued(row) ? SPACING.xs : SPACING.md;
 }
 
 /** Returns the space to add above `row`, in points. */

@@ -9,6 +9,18 @@ const CHARACTER_WIDTH_POINTS = 9;
 const MIN_COLUMN_WIDTH = 3;
 const MAX_COLUMN_WIDTH = 24;
 
+const CELL_VERTICAL_PADDING = 10;
+
+export function getCellWidth(columnWidth, fontScale) {
+  // The extra character allows for a short word of wide letters.
+  const characterCount = clamp(
+    columnWidth + 1,
+    MIN_COLUMN_WIDTH,
+    MAX_COLUMN_WIDTH,
+  );
+  return characterCount * CHARACTER_WIDTH_POINTS * fontScale + 2 * SPACING.md;
+}
+
 export function TableRow({isHeader, isReversed, children}) {
   const styles = useStyles(createStyles);
   return (
@@ -26,14 +38,7 @@ export function TableRow({isHeader, isReversed, children}) {
 export function TableCell({isHeader, columnWidth, children}) {
   const styles = useStyles(createStyles);
   const {fontScale} = useWindowDimensions();
-  // The extra character allows for a short word of wide letters.
-  const characterCount = clamp(
-    columnWidth + 1,
-    MIN_COLUMN_WIDTH,
-    MAX_COLUMN_WIDTH,
-  );
-  const width =
-    characterCount * CHARACTER_WIDTH_POINTS * fontScale + 2 * SPACING.md;
+  const width = getCellWidth(columnWidth, fontScale);
   return (
     <View
       role={isHeader ? 'columnheader' : 'cell'}
@@ -49,6 +54,10 @@ function createStyles(colors) {
     reversedRow: {flexDirection: 'row-reverse'},
     headerRow: {backgroundColor: colors.surfaceVariant},
     bodyRow: {borderTopColor: colors.outlineVariant, borderTopWidth: 1},
-    cell: {flexGrow: 1, paddingHorizontal: SPACING.md, paddingVertical: 10},
+    cell: {
+      flexGrow: 1,
+      paddingHorizontal: SPACING.md,
+      paddingVertical: CELL_VERTICAL_PADDING,
+    },
   });
 }

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 import {FindBar} from '../../../src/components/markdown/find_bar';
 import {MarkdownPreview} from '../../../src/components/markdown/markdown_preview';
 import {useFind} from '../../../src/components/markdown/use_find';
@@ -94,6 +95,22 @@ test('starts a long note at the match of the initial query', () => {
   act(() => jest.runOnlyPendingTimers());
 
   expect(screen.getByText('The needle')).toBeOnTheScreen();
+});
+
+test.each([
+  ['code', `    ${'word '.repeat(20)}needle`],
+  ['a table', `${'| a wide column '.repeat(4)}| needle |\n|-|-|-|-|-|`],
+])('scrolls %s sideways to the active match', (_, content) => {
+  renderComponent(<FindableNote content={content} />);
+  const scrollView = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .find(({props}) => props.horizontal);
+  fireEvent(scrollView, 'contentSizeChange', 1000, 40);
+
+  typeQuery('needle');
+
+  const [{x}] = scrollView.instance.scrollTo.mock.lastCall;
+  expect(x).toBeGreaterThan(400);
 });
 
 test('calls onClose from the close button', () => {
