@@ -1,19 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {RADIUS, SIZE} from '../../theme/layout';
-import {TEXT_STYLES} from '../../theme/typography';
 import {useStyles} from '../../theme/use_styles';
 import {Icon} from '../common/icon';
 import {Touchable} from '../common/touchable';
+import {LineBox} from './line_box';
 import {CHECKLIST_PADDING} from './row_layout';
 
 /** Without `onToggle` the checkbox is read-only. */
 export function Checkbox({checkbox, label, onToggle, style}) {
   const styles = useStyles(createStyles);
-  const {fontScale} = useWindowDimensions();
   const {isChecked, offset} = checkbox;
-  const height =
-    TEXT_STYLES.note.lineHeight * fontScale + 2 * CHECKLIST_PADDING;
   return (
     <Touchable
       aria-checked={isChecked}
@@ -21,12 +18,14 @@ export function Checkbox({checkbox, label, onToggle, style}) {
       isDisabled={!onToggle}
       onPress={() => onToggle(offset)}
       role="checkbox"
-      style={[styles.touchTarget, {height}, style]}>
-      <View style={[styles.box, isChecked && styles.checkedBox]}>
-        {isChecked && (
-          <Icon color="onAccent" size={SIZE.mediumIcon} source={Check} />
-        )}
-      </View>
+      style={[styles.touchTarget, style]}>
+      <LineBox>
+        <View style={[styles.box, isChecked && styles.checkedBox]}>
+          {isChecked && (
+            <Icon color="onAccent" size={SIZE.mediumIcon} source={Check} />
+          )}
+        </View>
+      </LineBox>
     </Touchable>
   );
 }
@@ -36,10 +35,11 @@ function createStyles(colors) {
     // The negative margin aligns the box, not its touch target, with the text.
     touchTarget: {
       alignItems: 'center',
+      alignSelf: 'flex-start',
       borderRadius: RADIUS.card,
       justifyContent: 'center',
       marginHorizontal: (SIZE.icon - SIZE.touchTarget) / 2,
-      minHeight: SIZE.touchTarget,
+      paddingVertical: CHECKLIST_PADDING,
       width: SIZE.touchTarget,
     },
     box: {

@@ -1,9 +1,9 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {RADIUS, SIZE, SPACING} from '../../theme/layout';
-import {TEXT_STYLES} from '../../theme/typography';
 import {useStyles} from '../../theme/use_styles';
 import {AppText} from '../common/app_text';
 import {Checkbox} from './checkbox';
+import {LineBox} from './line_box';
 import {isRowReversed} from './row_layout';
 
 // Deeper levels are not indented further, so that their text stays on screen.
@@ -72,12 +72,11 @@ export function ContainerMarker({row, depth, gap, label, onToggleCheckbox}) {
       </AppText>
     );
   }
-  const height = TEXT_STYLES.note.lineHeight * fontScale;
   const isFilled = container.depth % 2 === 0;
   return (
-    <View style={[styles.bulletFrame, gapStyle, {width, height}]}>
+    <LineBox style={[styles.bulletFrame, gapStyle, {width}]}>
       <View style={[styles.bullet, isFilled && styles.filledBullet]} />
-    </View>
+    </LineBox>
   );
 }
 
@@ -88,7 +87,7 @@ function createStyles(colors) {
     number: {fontVariant: ['tabular-nums'], textAlign: 'right'},
     reversedNumber: {textAlign: 'left'},
     rightToLeft: {writingDirection: 'rtl'},
-    bulletFrame: {alignItems: 'center', justifyContent: 'center'},
+    bulletFrame: {alignSelf: 'flex-start'},
     bullet: {
       borderColor: colors.onSurfaceVariant,
       borderRadius: RADIUS.full,

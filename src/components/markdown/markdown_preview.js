@@ -80,6 +80,7 @@ export function MarkdownPreview({
   useEffect(() => {
     if (isListLoaded) {
       // A long jump can stop short, because rows are measured as they mount.
+      // The second attempt can run after the list has unmounted.
       scrollToActiveMatch().then(scrollToActiveMatch);
     }
   }, [isListLoaded, findQuery, activeMatchIndex, scrollToActiveMatch]);
@@ -128,5 +129,9 @@ export function MarkdownPreview({
 }
 
 const styles = StyleSheet.create({
-  header: {paddingBottom: SPACING.md, paddingHorizontal: SPACING.xl},
+  header: {
+    minHeight: SPACING.md,
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+  },
 });
