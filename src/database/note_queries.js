@@ -8,8 +8,7 @@ import {readSummary} from './note_summary';
 import {fetchRows} from './rows';
 import {TableName} from './schema';
 
-const IS_LISTED = Q.where('sync_state', Q.notEq(SyncState.DELETED));
-
+export const IS_LISTED = Q.where('sync_state', Q.notEq(SyncState.DELETED));
 export const HAS_REMOTE_ID = Q.where('remote_id', Q.notEq(null));
 export const HAS_NO_REMOTE_ID = Q.where('remote_id', null);
 export const IS_UNREADABLE = Q.where('failure_code', FailureCode.UNREADABLE);

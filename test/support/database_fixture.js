@@ -3,6 +3,8 @@ import {AccountRepository} from '../../src/database/AccountRepository';
 import {CategoryRepository} from '../../src/database/CategoryRepository';
 import {ConflictRepository} from '../../src/database/ConflictRepository';
 import {createDatabase} from '../../src/database/create_database';
+import {IS_LISTED} from '../../src/database/note_queries';
+import {compareSummaries} from '../../src/database/note_summary';
 import {NoteRepository} from '../../src/database/NoteRepository';
 import {createSqliteStorage} from './sqlite_adapter';
 
@@ -29,12 +31,14 @@ export function createDatabaseFixture({
     });
   }
 
-  async function getNotes() {
-    const notes = [];
-    for (const {localId} of await noteRepository.getSummaries()) {
-      notes.push(await noteRepository.getNote(localId));
-    }
-    return notes;
+  /** Returns every listed note with its content, in list order. */
+  function getNotes() {
+    return noteRepository.runReadTransaction(async transaction => {
+      const notes = await transaction.getNotes(IS_LISTED);
+      return notes
+        .map(note => transaction.describeNote(note))
+        .sort(compareSummaries);
+    });
   }
 
   return {

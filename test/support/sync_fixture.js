@@ -11,18 +11,25 @@ afterEach(() =>
   Promise.all(openServers.splice(0).map(server => server.close())),
 );
 
-/** Opens a device's database and engine. `storage` defaults to an empty one. */
-export async function createSyncClient({server, clock, storage, timeoutMs}) {
-  const fixture = createDatabaseFixture({storage, clock});
-  await fixture.accountRepository.saveAccount({serverUrl: server.url});
-  const notesServer = new NotesServer({
+export function createNotesServer({server, ...options}) {
+  return new NotesServer({
     ...TEST_LOGIN,
     serverUrl: server.url,
     fetch,
     onUnauthorized: () => {},
-    timeoutMs,
+    ...options,
   });
-  return {...fixture, syncEngine: new SyncEngine({...fixture, notesServer})};
+}
+
+async function createSyncClient({server, clock, storage}) {
+  const fixture = createDatabaseFixture({storage, clock});
+  await fixture.accountRepository.saveAccount({serverUrl: server.url});
+  const notesServer = createNotesServer({server});
+  return {
+    ...fixture,
+    notesServer,
+    syncEngine: new SyncEngine({...fixture, notesServer}),
+  };
 }
 
 function addHelpers(client, server) {
@@ -75,11 +82,11 @@ function addHelpers(client, server) {
 }
 
 /** Starts a fake server, which closes after the test, and one device. */
-export async function createSyncFixture({timeoutMs} = {}) {
+export async function createSyncFixture({storage} = {}) {
   const clock = new FakeClock(START_TIME_MS);
   const server = await new FakeNextcloud({clock}).listen();
   openServers.push(server);
-  return addHelpers(await createSyncClient({server, clock, timeoutMs}), server);
+  return addHelpers(await createSyncClient({server, clock, storage}), server);
 }
 
 export function createNoteFields(count) {
