@@ -2,8 +2,7 @@ import isEqual from 'lodash/isEqual';
 import {diffLocalCategories} from './local_categories';
 import {describeEdits, getTableChanges} from './note_changes';
 import {fetchStoredNotes, matchListedIds} from './note_queries';
-import {buildNoteRow} from './note_rows';
-import {readSummary} from './note_summary';
+import {buildSummary} from './note_summary';
 import {writeRows} from './rows';
 
 /**
@@ -35,8 +34,8 @@ export class NoteTransaction {
 
   /** Returns the summary and content of `note`, without its sync records. */
   describeNote(note) {
-    const noteRow = buildNoteRow(note, this.storedById.get(note.localId));
-    return {...readSummary(noteRow), content: note.content};
+    const summary = buildSummary(note, this.storedById.get(note.localId));
+    return {...summary, content: note.content};
   }
 
   putNote(note) {
@@ -73,9 +72,12 @@ export class NoteTransaction {
   getEdits() {
     return [...this.changedNotesById].flatMap(([localId, note]) => {
       const stored = this.storedById.get(localId);
-      return isEqual(note, stored?.note)
-        ? []
-        : [{stored, note, noteRow: note && buildNoteRow(note, stored)}];
+      if (isEqual(note, stored?.note)) {
+        return [];
+      }
+      return note && !note.isDeleted
+        ? {stored, note, summary: buildSummary(note, stored)}
+        : {stored, note};
     });
   }
 

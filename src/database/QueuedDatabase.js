@@ -1,4 +1,5 @@
 import {Database} from '@nozbe/watermelondb';
+import noop from 'lodash/noop';
 
 /**
  * WatermelonDB starts a waiting reader or writer from a timer, and Android
@@ -18,7 +19,8 @@ export class QueuedDatabase extends Database {
 
   #enqueueTask(task) {
     const result = this.#lastTask.then(task);
-    this.#lastTask = Promise.allSettled([result]);
+    // The caller gets the value or the error; the queue only waits for it.
+    this.#lastTask = result.then(noop, noop);
     return result;
   }
 }

@@ -1,50 +1,65 @@
-// An edit is `{stored, note, noteRow}`: a note as it was read, and as it will
-// be written. `stored` is undefined for a new note, and the other two for a
-// removed one.
+// An edit is `{stored, note, summary}`: a note as it was read, and as it will
+// be written. A new note has no `stored`, a tombstone has no `summary`, and a
+// removed note has only `stored`.
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import {SyncState} from './note_codes';
 import {
+  buildNoteRow,
   buildSearchRow,
+  buildSummaryRow,
   buildVersionRows,
-  isDerivedTextStale,
 } from './note_rows';
-import {SYNCED_FIELDS} from './note_state';
-import {readSummary} from './note_summary';
+import {getSyncState, SYNCED_FIELDS} from './note_state';
+import {isDerivedTextStale} from './note_summary';
 import {TableName} from './schema';
 
-function isListed(note) {
-  return note !== undefined && !note.isDeleted;
+function isContentChanged({stored, note}) {
+  return note.content !== stored?.note.content;
 }
 
-function diffNoteRow({stored, noteRow}) {
-  if (!noteRow) {
-    return {removedIds: [stored.note.localId]};
-  }
-  return stored ? {updated: [noteRow]} : {created: [noteRow]};
+function isSummaryChanged({stored, summary}) {
+  return !isEqual(summary, stored?.summary);
 }
 
-function diffContentRow({stored, note}) {
-  if (!note) {
-    return {removedIds: [stored.note.localId]};
+/** Diffs the row that a note has for as long as it has the value `edit[key]`. */
+function diffRow(edit, key, {isChanged, buildRow}) {
+  const hasRow = edit.stored?.[key] !== undefined;
+  if (!edit[key]) {
+    return hasRow ? {removedIds: [edit.stored.note.localId]} : {};
   }
-  if (note.content === stored?.note.content) {
-    return {};
+  if (!hasRow) {
+    return {created: [buildRow(edit)]};
   }
-  const row = {id: note.localId, text: note.content};
-  return stored ? {updated: [row]} : {created: [row]};
+  return isChanged(edit) ? {updated: [buildRow(edit)]} : {};
 }
 
-function diffSearchRow({stored, note}) {
-  const hasRow = isListed(stored?.note);
-  if (!isListed(note)) {
-    return hasRow ? {removedIds: [stored.note.localId]} : {};
-  }
-  if (!isDerivedTextStale(note, stored)) {
-    return {};
-  }
-  const row = buildSearchRow(note);
-  return hasRow ? {updated: [row]} : {created: [row]};
+function diffNoteRow(edit) {
+  return diffRow(edit, 'note', {
+    isChanged: () => true,
+    buildRow: ({note}) => buildNoteRow(note),
+  });
+}
+
+function diffContentRow(edit) {
+  return diffRow(edit, 'note', {
+    isChanged: isContentChanged,
+    buildRow: ({note}) => ({id: note.localId, text: note.content}),
+  });
+}
+
+function diffSummaryRow(edit) {
+  return diffRow(edit, 'summary', {
+    isChanged: isSummaryChanged,
+    buildRow: ({summary}) => buildSummaryRow(summary),
+  });
+}
+
+function diffSearchRow(edit) {
+  return diffRow(edit, 'summary', {
+    isChanged: ({stored, note}) => isDerivedTextStale(note, stored),
+    buildRow: ({note}) => buildSearchRow(note),
+  });
 }
 
 function diffVersionRows({stored, note}) {
@@ -67,6 +82,7 @@ function diffLockedTitle({stored, note}) {
 
 const DIFF_FUNCTIONS = {
   [TableName.NOTES]: diffNoteRow,
+  [TableName.NOTE_SUMMARIES]: diffSummaryRow,
   [TableName.NOTE_CONTENTS]: diffContentRow,
   [TableName.NOTE_SEARCH_TEXTS]: diffSearchRow,
   [TableName.NOTE_VERSIONS]: diffVersionRows,
@@ -86,18 +102,14 @@ export function getTableChanges(edits) {
   });
 }
 
-function isVisibleEdit({stored, note, noteRow}) {
-  return (
-    isListed(note) &&
-    (note.content !== stored?.note.content ||
-      !isEqual(readSummary(noteRow), readSummary(stored.noteRow)))
-  );
+function isVisibleEdit(edit) {
+  return edit.summary && (isContentChanged(edit) || isSummaryChanged(edit));
 }
 
-function needsPush({stored, note, noteRow}) {
+function needsPush({stored, note}) {
   return (
     note !== undefined &&
-    noteRow.sync_state !== SyncState.SYNCED &&
+    getSyncState(note) !== SyncState.SYNCED &&
     [...SYNCED_FIELDS, 'isDeleted'].some(
       field => note[field] !== stored?.note[field],
     )
@@ -107,11 +119,9 @@ function needsPush({stored, note, noteRow}) {
 /** Describes `edits` for the repository's subscribers. */
 export function describeEdits(edits) {
   return {
-    changedSummaries: edits
-      .filter(isVisibleEdit)
-      .map(({noteRow}) => readSummary(noteRow)),
+    changedSummaries: edits.filter(isVisibleEdit).map(edit => edit.summary),
     removedIds: edits
-      .filter(({stored, note}) => isListed(stored?.note) && !isListed(note))
+      .filter(({stored, summary}) => stored?.summary && !summary)
       .map(({stored}) => stored.note.localId),
     needsSync: edits.some(needsPush),
   };

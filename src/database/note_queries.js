@@ -3,8 +3,8 @@ import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import {isInCategory} from '../utils/category_path';
 import {FailureCode, SyncState} from './note_codes';
-import {readNote} from './note_rows';
-import {readSummary} from './note_summary';
+import {readNote, readSummary} from './note_rows';
+import {compareSummaries} from './note_summary';
 import {fetchRows} from './rows';
 import {TableName} from './schema';
 
@@ -53,25 +53,38 @@ export function fetchNoteCount(database, condition) {
   return database.get(TableName.NOTES).query(condition).fetchCount();
 }
 
-/** Returns `{note, noteRow}` for each note that matches `condition`. */
+function fetchVersionRows(database, noteRows) {
+  const localIds = noteRows
+    .filter(
+      row => row.sync_state !== SyncState.SYNCED || row.conflict_source_id,
+    )
+    .map(row => row.id);
+  return localIds.length > 0
+    ? fetchRows(
+        database,
+        TableName.NOTE_VERSIONS,
+        Q.where('note_local_id', Q.oneOf(localIds)),
+      )
+    : [];
+}
+
+/** Returns `{note, summary}` for each note that matches `condition`. */
 export async function fetchStoredNotes(database, condition) {
   const noteRows = await fetchRows(database, TableName.NOTES, condition);
   if (noteRows.length === 0) {
     return [];
   }
-  const localIds = noteRows.map(row => row.id);
-  const [contentRows, versionRows] = await Promise.all([
-    fetchRows(database, TableName.NOTE_CONTENTS, matchLocalIds(localIds)),
-    fetchRows(
-      database,
-      TableName.NOTE_VERSIONS,
-      Q.where('note_local_id', Q.oneOf(localIds)),
-    ),
+  const hasNoteId = matchLocalIds(noteRows.map(row => row.id));
+  const [summaryRows, contentRows, versionRows] = await Promise.all([
+    fetchRows(database, TableName.NOTE_SUMMARIES, hasNoteId),
+    fetchRows(database, TableName.NOTE_CONTENTS, hasNoteId),
+    fetchVersionRows(database, noteRows),
   ]);
+  const summariesById = keyBy(summaryRows.map(readSummary), 'localId');
   const contentRowsById = keyBy(contentRows, 'id');
   const versionRowsById = groupBy(versionRows, 'note_local_id');
   return noteRows.map(noteRow => ({
-    noteRow,
+    summary: summariesById[noteRow.id],
     note: readNote({
       noteRow,
       content: contentRowsById[noteRow.id].text,
@@ -81,15 +94,12 @@ export async function fetchStoredNotes(database, condition) {
 }
 
 export async function fetchSummaries(database, limit) {
-  const rows = await fetchRows(
-    database,
-    TableName.NOTES,
-    IS_LISTED,
-    Q.sortBy('sort_key', Q.desc),
-    Q.sortBy('id'),
-    ...(limit ? [Q.take(limit)] : []),
-  );
-  return rows.map(readSummary);
+  // Reading every row through the index is slower than sorting afterwards.
+  const clauses = limit
+    ? [Q.sortBy('sort_key', Q.desc), Q.sortBy('id'), Q.take(limit)]
+    : [];
+  const rows = await fetchRows(database, TableName.NOTE_SUMMARIES, ...clauses);
+  return rows.map(readSummary).sort(compareSummaries);
 }
 
 export async function fetchSearchTexts(database, localIds) {

@@ -1,16 +1,12 @@
-// Converts between a note and its rows. `stored` is `{note, noteRow}` as last
-// read, and is undefined for a new note.
 import sortBy from 'lodash/sortBy';
-import {summarizeContent} from '../markdown/summary';
 import {takeUtf8Bytes} from '../markdown/text_length';
 import {foldText} from '../utils/search_text';
 import {SyncState} from './note_codes';
 import {getSyncState, getVersion} from './note_state';
-import {getSortKey, readSummary} from './note_summary';
+import {getSortKey} from './note_summary';
 
 // Folding expands ligatures, so the size limit of a note does not bound it.
 const MAX_SEARCH_TEXT_BYTES = 2_000_000;
-const HIDDEN_PREVIEW = {excerpt: '', checkedCount: 0, checkboxCount: 0};
 
 export function readNote({noteRow, content, versionRows}) {
   function readVersions(kind) {
@@ -45,24 +41,7 @@ export function readNote({noteRow, content, versionRows}) {
   };
 }
 
-/** Tells whether the excerpt, counts and search text must be computed again. */
-export function isDerivedTextStale(note, stored) {
-  return ['title', 'content', 'locked', 'isDeleted'].some(
-    field => note[field] !== stored?.note[field],
-  );
-}
-
-function getPreview(note, stored) {
-  if (note.locked || note.isDeleted) {
-    return HIDDEN_PREVIEW;
-  }
-  return isDerivedTextStale(note, stored)
-    ? summarizeContent(note)
-    : readSummary(stored.noteRow);
-}
-
-export function buildNoteRow(note, stored) {
-  const {excerpt, checkedCount, checkboxCount} = getPreview(note, stored);
+export function buildNoteRow(note) {
   return {
     id: note.localId,
     remote_id: note.remoteId,
@@ -73,15 +52,23 @@ export function buildNoteRow(note, stored) {
     readonly: note.readonly,
     locked: note.locked,
     modified: note.modified,
-    sort_key: getSortKey(note),
-    excerpt,
-    checked_count: checkedCount,
-    checkbox_count: checkboxCount,
     sync_state: getSyncState(note),
     failure_code: note.failureCode,
     notice_code: note.noticeCode,
     conflict_source_id: note.conflictSourceId,
   };
+}
+
+export function buildSummaryRow(summary) {
+  return {
+    id: summary.localId,
+    sort_key: getSortKey(summary),
+    json: JSON.stringify(summary),
+  };
+}
+
+export function readSummary(summaryRow) {
+  return Object.freeze(JSON.parse(summaryRow.json));
 }
 
 export function buildSearchRow({localId, title, content, locked}) {

@@ -1,9 +1,12 @@
+import {summarizeContent} from '../markdown/summary';
 import {NoticeCode, SyncState} from './note_codes';
+import {getSyncState} from './note_state';
 
 // Greater than any `modified`, which is in Unix seconds.
 const FAVOURITE_SORT_OFFSET = 2 ** 48;
 
 const CONFLICT_NOTICES = [NoticeCode.CONFLICT, NoticeCode.READONLY_CONFLICT];
+const HIDDEN_PREVIEW = {excerpt: '', checkedCount: 0, checkboxCount: 0};
 
 export function getSortKey({favourite, modified}) {
   return favourite ? FAVOURITE_SORT_OFFSET + modified : modified;
@@ -18,23 +21,41 @@ export function compareSummaries(first, second) {
   return getSortKey(second) - getSortKey(first) || idOrder;
 }
 
-export function readSummary(noteRow) {
-  const hasConflict = CONFLICT_NOTICES.includes(noteRow.notice_code);
+/** Tells whether the excerpt, counts and search text of `stored` are stale. */
+export function isDerivedTextStale(note, stored) {
+  return ['title', 'content', 'locked', 'isDeleted'].some(
+    field => note[field] !== stored?.note[field],
+  );
+}
+
+function getPreview(note, stored) {
+  if (note.locked) {
+    return HIDDEN_PREVIEW;
+  }
+  return isDerivedTextStale(note, stored)
+    ? summarizeContent(note)
+    : stored.summary;
+}
+
+/** `stored` is `{note, summary}` as last read, or undefined for a new note. */
+export function buildSummary(note, stored) {
+  const {excerpt, checkedCount, checkboxCount} = getPreview(note, stored);
+  const hasConflict = CONFLICT_NOTICES.includes(note.noticeCode);
   return Object.freeze({
-    localId: noteRow.id,
-    remoteId: noteRow.remote_id,
-    title: noteRow.title,
-    excerpt: noteRow.excerpt,
-    category: noteRow.category,
-    favourite: Boolean(noteRow.favourite),
-    readonly: Boolean(noteRow.readonly),
-    locked: Boolean(noteRow.locked),
-    modified: noteRow.modified,
-    checkedCount: noteRow.checked_count,
-    checkboxCount: noteRow.checkbox_count,
-    syncState: hasConflict ? SyncState.CONFLICT : noteRow.sync_state,
-    failureCode: noteRow.failure_code,
-    noticeCode: noteRow.notice_code,
-    conflictSourceId: noteRow.conflict_source_id,
+    localId: note.localId,
+    remoteId: note.remoteId,
+    title: note.title,
+    excerpt,
+    category: note.category,
+    favourite: note.favourite,
+    readonly: note.readonly,
+    locked: note.locked,
+    modified: note.modified,
+    checkedCount,
+    checkboxCount,
+    syncState: hasConflict ? SyncState.CONFLICT : getSyncState(note),
+    failureCode: note.failureCode,
+    noticeCode: note.noticeCode,
+    conflictSourceId: note.conflictSourceId,
   });
 }

@@ -3,6 +3,7 @@ import {appSchema, tableSchema} from '@nozbe/watermelondb';
 export const TableName = Object.freeze({
   ACCOUNTS: 'accounts',
   NOTES: 'notes',
+  NOTE_SUMMARIES: 'note_summaries',
   NOTE_CONTENTS: 'note_contents',
   NOTE_SEARCH_TEXTS: 'note_search_texts',
   NOTE_VERSIONS: 'note_versions',
@@ -42,11 +43,6 @@ export const schema = appSchema({
         {name: 'readonly', type: 'boolean'},
         {name: 'locked', type: 'boolean', isIndexed: true},
         {name: 'modified', type: 'number'},
-        // An index has one column, so this combines favourite and modified.
-        {name: 'sort_key', type: 'number', isIndexed: true},
-        {name: 'excerpt', type: 'string'},
-        {name: 'checked_count', type: 'number'},
-        {name: 'checkbox_count', type: 'number'},
         {name: 'sync_state', type: 'string', isIndexed: true},
         {name: 'failure_code', type: 'string', isOptional: true},
         {name: 'notice_code', type: 'string', isOptional: true},
@@ -58,7 +54,17 @@ export const schema = appSchema({
         },
       ],
     }),
-    // In these two tables, a row has the id of its note.
+    // In these three tables, a row has the id of its note. A tombstone has
+    // neither a summary nor a search text.
+    tableSchema({
+      name: TableName.NOTE_SUMMARIES,
+      columns: [
+        // An index has one column, so this combines favourite and modified.
+        {name: 'sort_key', type: 'number', isIndexed: true},
+        // The time to read the whole list grows with the number of columns.
+        {name: 'json', type: 'string'},
+      ],
+    }),
     tableSchema({
       name: TableName.NOTE_CONTENTS,
       columns: [{name: 'text', type: 'string'}],

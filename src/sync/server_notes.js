@@ -38,6 +38,7 @@ export function isPlaceholder(note) {
   return note.remoteId !== null && note.etag === null;
 }
 
+/** Tells whether `getStorableNote` left out the content of `note`. */
 export function isContentMissing(note) {
   return note.readonly && note.content === '' && note.failureCode !== null;
 }
