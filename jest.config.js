@@ -33,6 +33,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  // WatermelonDB keeps a 1.5 s diagnostic timer after a queued transaction.
+  openHandlesTimeout: 3000,
   testTimeout: 60000,
   projects: [
     {

@@ -2,7 +2,7 @@ export const TEST_LOGIN = {
   loginName: 'demo',
   appPassword: 'demo-app-password',
   userId: 'demo',
-  displayName: 'Robin Alder',
+  displayName: 'Demo',
 };
 
 /** An account whose login name differs from its user id. */
@@ -18,5 +18,5 @@ export const UNICODE_LOGIN = {
   loginName: 'użytkownik',
   appPassword: 'unicode-app-password',
   userId: 'uzytkownik',
-  displayName: 'Żaneta Wójcik',
+  displayName: 'Użytkownik',
 };

@@ -1,8 +1,10 @@
 import {execFileSync} from 'child_process';
-import {mkdirSync, readFileSync, statSync} from 'fs';
+import {mkdirSync, readFileSync, statSync, writeFileSync} from 'fs';
 import path from 'path';
+import {collectLicences} from './licences';
 
 const OUTPUT_DIRECTORY = 'build';
+const LICENCES_PATH = 'assets/licences.json';
 
 const HERMESC_PATH = path.join(
   'node_modules/hermes-compiler/hermesc',
@@ -24,8 +26,7 @@ function runCommand(command, commandArguments) {
   execFileSync(command, commandArguments, {stdio: 'inherit'});
 }
 
-function assertNoDevelopmentSources(sourceMapPath) {
-  const {sources} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+function assertNoDevelopmentSources(sources) {
   const developmentSources = sources.filter(source =>
     DEVELOPMENT_DIRECTORIES.some(directory =>
       path.resolve(source).startsWith(directory),
@@ -33,11 +34,12 @@ function assertNoDevelopmentSources(sourceMapPath) {
   );
   if (developmentSources.length > 0) {
     throw new Error(
-      `${sourceMapPath} lists development files: ${developmentSources.join(', ')}`,
+      `The release bundle holds development files: ${developmentSources.join(', ')}`,
     );
   }
 }
 
+/** Returns the paths of the bundle's source files. */
 function buildBundle(platform) {
   const directory = path.join(OUTPUT_DIRECTORY, platform);
   const bundlePath = path.join(directory, 'index.bundle');
@@ -50,12 +52,13 @@ function buildBundle(platform) {
     'bundle',
     '--entry-file=index.js',
     '--dev=false',
+    // As in the Gradle and Xcode builds, where hermesc does the minifying.
+    '--minify=false',
     `--platform=${platform}`,
     `--assets-dest=${directory}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  assertNoDevelopmentSources(sourceMapPath);
   runCommand(HERMESC_PATH, [
     '-O',
     '-w',
@@ -65,7 +68,12 @@ function buildBundle(platform) {
     bundlePath,
   ]);
   console.log(`${bytecodePath}: ${statSync(bytecodePath).size} bytes`);
+  return JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
 }
 
-buildBundle('android');
-buildBundle('ios');
+const sourcePaths = [...buildBundle('android'), ...buildBundle('ios')];
+assertNoDevelopmentSources(sourcePaths);
+writeFileSync(
+  LICENCES_PATH,
+  `${JSON.stringify(collectLicences(sourcePaths), null, 2)}\n`,
+);

@@ -45,6 +45,14 @@ export class AppPage {
     return this.getRow(title).click({delay: LONG_PRESS_MS});
   }
 
+  async swipeRow(title) {
+    const {x, y, width, height} = await this.getRow(title).boundingBox();
+    await this.page.mouse.move(x + 0.9 * width, y + height / 2);
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + 0.3 * width, y + height / 2, {steps: 4});
+    await this.page.mouse.up();
+  }
+
   fillField(name, text) {
     return this.getControl(name, 'textbox').fill(text);
   }

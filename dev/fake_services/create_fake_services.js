@@ -28,11 +28,11 @@ import {FakeFileStorage} from './FakeFileStorage';
  */
 export function createFakeServices({
   clock = new FakeClock(),
+  fileStorage = new FakeFileStorage(clock),
   storage = createMemoryStorage(),
   ...otherServices
 } = {}) {
   const connectivity = new FakeConnectivity();
-  const fileStorage = new FakeFileStorage(clock);
 
   async function fetchWhenConnected(url, options) {
     if (!connectivity.isConnected) {

@@ -17,7 +17,8 @@ const services = createFakeServices({
       ...options,
       dbName: 'deckle',
       extraLokiOptions: {autosaveInterval: 50},
-      useIncrementalIndexedDB: true,
+      // The incremental adapter intermittently logs an error when it is reset.
+      useIncrementalIndexedDB: false,
       useWebWorker: false,
     }),
   NativeMenu: FakeNativeMenu,

@@ -71,7 +71,7 @@ export const OpenNoteStore = types
       /** Resolves when no draft will write to the database again. */
       discardDrafts: flow(function* () {
         yield self.saveDrafts();
-        self.drafts.forEach(draft => draft.setText(draft.startContent));
+        self.drafts.forEach(draft => draft.discardEdits());
         self.drafts = [];
       }),
 

@@ -24,7 +24,10 @@ export const PreferenceStore = types
 
       load: flow(function* () {
         const storedText = yield preferenceStorage.getItem(STORAGE_KEY);
-        applySnapshot(self, {theme: self.theme, ...JSON.parse(storedText)});
+        applySnapshot(self, {
+          theme: appearance.getSystemTheme(),
+          ...JSON.parse(storedText),
+        });
         appearance.setTheme(self.theme);
       }),
 

@@ -101,6 +101,9 @@ export const ShareStore = types
        * new note. Resolves to the saved note.
        */
       saveShare: flowWithErrorMessage(self, function* (target) {
+        if (self.isSaving) {
+          return undefined;
+        }
         self.isSaving = true;
         try {
           if (

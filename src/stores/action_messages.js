@@ -12,13 +12,17 @@ const CATEGORY_NAME_ERRORS = {
 export function getCategoryNameError(text) {
   const problem = validateCategoryName(text);
   if (problem?.code === 'invalidCharacter') {
-    return `Nextcloud doesn’t allow “${problem.character}” in a name.`;
+    const isVisible = /[!-~]/.test(problem.character);
+    const character = isVisible
+      ? `“${problem.character}”`
+      : 'an invisible character';
+    return `Nextcloud doesn’t allow ${character} in a name.`;
   }
   return problem && CATEGORY_NAME_ERRORS[problem.code];
 }
 
 export function getTitleError(text) {
-  const title = text.normalize('NFC').trim().replace(/\s/g, ' ');
+  const title = text.normalize('NFC').trim().replace(/\s+/g, ' ');
   const sanitizedTitle = sanitizeTitle(title);
   if (title === '') {
     return 'Enter a title.';

@@ -35,6 +35,8 @@ export const DISABLED_OPACITY = 0.38;
 
 export const TRANSITION_MS = 200;
 
+export const CONTROL_SHADOW = '0 1px 3px #0B0F1640';
+
 export const FLOATING_SHADOW = '0 6px 16px #0B0F1638';
 
 /** Bottom padding that lets the last row scroll clear of the floating button. */

@@ -41,11 +41,7 @@ export const LIST_SCENES = {
 
   async list_swipe(app) {
     await app.signIn();
-    const {y} = await app.getRow('Release plan').boundingBox();
-    await app.page.mouse.move(320, y + 40);
-    await app.page.mouse.down();
-    await app.page.mouse.move(120, y + 40, {steps: 4});
-    await app.page.mouse.up();
+    await app.swipeRow('Release plan');
     await app.getControl('Delete').waitFor();
   },
 

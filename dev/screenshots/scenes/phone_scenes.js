@@ -1,4 +1,5 @@
 import {
+  keepSnackbarOpen,
   makeBiometricsFail,
   openNote,
   openSettings,
@@ -95,6 +96,7 @@ export const PHONE_SCENES = {
 
   async share_saved_snackbar(app) {
     await shareImages(app);
+    await keepSnackbarOpen(app);
     await app.pressControl('Save');
   },
 

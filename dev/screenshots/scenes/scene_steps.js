@@ -60,6 +60,15 @@ export function turnNetworkOff(app) {
   );
 }
 
+/** Drops long timers, so that a snackbar stays for every screenshot. */
+export function keepSnackbarOpen(app) {
+  return app.page.evaluate(() => {
+    const setRealTimeout = window.setTimeout;
+    window.setTimeout = (callback, delayMs) =>
+      delayMs >= 4000 ? 0 : setRealTimeout(callback, delayMs);
+  });
+}
+
 export function makeBiometricsFail(app) {
   return app.runControls(controls => {
     controls.services.biometrics.result = 'failed';

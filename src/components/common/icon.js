@@ -12,6 +12,7 @@ export function Icon({
   const {colors} = useTheme();
   return (
     <Source
+      aria-hidden
       color={colors[color]}
       fill={fill ? colors[fill] : 'none'}
       size={size}

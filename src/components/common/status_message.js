@@ -4,6 +4,7 @@ import {useStyles} from '../../theme/use_styles';
 import {AppText} from './app_text';
 import {Icon} from './icon';
 import {Spinner} from './spinner';
+import {useIsShortWindow} from './use_is_short_window';
 
 const CIRCLE_SIZE = 96;
 const ICON_SIZE = 44;
@@ -17,10 +18,11 @@ export function StatusMessage({
   children,
 }) {
   const styles = useStyles(createStyles);
+  const isShortWindow = useIsShortWindow();
   const Graphic = icon ? Icon : Spinner;
   return (
     <View style={styles.container}>
-      <View style={styles.circle}>
+      <View style={!isShortWindow && styles.circle}>
         <Graphic color="primary" size={ICON_SIZE} source={icon} />
       </View>
       <AppText role="heading" style={styles.text} variant={titleVariant}>

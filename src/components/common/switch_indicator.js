@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {COLORS} from '../../theme/colors';
-import {RADIUS, TRANSITION_MS} from '../../theme/layout';
+import {CONTROL_SHADOW, RADIUS, TRANSITION_MS} from '../../theme/layout';
 import {useStyles} from '../../theme/use_styles';
 
 const THUMB_SIZE = 24;
@@ -21,9 +21,7 @@ export function SwitchIndicator({isChecked}) {
   }));
   return (
     <View style={[styles.track, isChecked && styles.checkedTrack]}>
-      <Animated.View
-        style={[styles.thumb, isChecked && styles.checkedThumb, thumbPosition]}
-      />
+      <Animated.View style={[styles.thumb, thumbPosition]} />
     </View>
   );
 }
@@ -37,12 +35,12 @@ function createStyles(colors) {
     },
     checkedTrack: {backgroundColor: colors.accent},
     thumb: {
-      backgroundColor: colors.onSurfaceVariant,
+      backgroundColor: COLORS.light.surface,
+      boxShadow: CONTROL_SHADOW,
       borderRadius: RADIUS.full,
       height: THUMB_SIZE,
       marginRight: THUMB_TRAVEL,
       width: THUMB_SIZE,
     },
-    checkedThumb: {backgroundColor: COLORS.light.surface},
   });
 }

@@ -14,6 +14,7 @@ import {Logo} from '../common/logo';
 import {Spinner} from '../common/spinner';
 import {TextField} from '../common/text_field';
 import {useBottomPadding} from '../common/use_bottom_padding';
+import {useIsShortWindow} from '../common/use_is_short_window';
 
 const LOGO_SIZE = 72;
 
@@ -34,6 +35,7 @@ export const ConnectForm = observer(({account, onSubmit}) => {
   const {address, cancelLogin, errorCode, phase, setAddress} =
     useStores().connectStore;
   const bottomPadding = useBottomPadding();
+  const isShortWindow = useIsShortWindow();
   const error = errorCode && getErrorMessage(errorCode);
 
   return (
@@ -42,7 +44,7 @@ export const ConnectForm = observer(({account, onSubmit}) => {
       contentContainerStyle={[styles.content, bottomPadding]}
       keyboardShouldPersistTaps="handled">
       <View style={styles.form}>
-        <Logo size={LOGO_SIZE} />
+        {!isShortWindow && <Logo size={LOGO_SIZE} />}
         <View style={styles.introduction}>
           <AppText role="heading" variant="display">
             {account ? 'Sign in again' : 'Your notes,\non your server.'}

@@ -28,7 +28,7 @@ export function DialogFrame({
               contentContainerStyle={styles.content}
               keyboardShouldPersistTaps="handled"
               role="dialog">
-              <AppText role="heading" variant="subtitle">
+              <AppText numberOfLines={4} role="heading" variant="subtitle">
                 {title}
               </AppText>
               {children}

@@ -32,16 +32,14 @@ export const NoteRow = observer(({note}) => {
     });
   }
 
-  return (
-    <SwipeActions
-      actions={[actions.favourite, actions.delete]}
-      isEnabled={!isSelecting}
-      itemId={note.localId}>
+  function renderCard(isSwiped) {
+    return (
       <LongPressMenu
         actions={[selectAction, ...Object.values(actions)]}
         borderRadius={RADIUS.card}
         renderTarget={menuProps => (
           <NoteCard
+            isDisabled={isSwiped}
             isSelected={isSelecting ? selectedIds.has(note.localId) : undefined}
             note={note}
             onPress={
@@ -51,6 +49,15 @@ export const NoteRow = observer(({note}) => {
           />
         )}
       />
-    </SwipeActions>
+    );
+  }
+
+  return (
+    <SwipeActions
+      actions={[actions.favourite, actions.delete]}
+      isEnabled={!isSelecting}
+      itemId={note.localId}
+      renderContent={renderCard}
+    />
   );
 });

@@ -5,8 +5,11 @@ import {RADIUS, SIZE, SPACING} from '../../theme/layout';
 import {useStyles} from '../../theme/use_styles';
 import {IconButton} from '../common/icon_button';
 
-/** Reveals a round button for each action on a left swipe. The swipe itself never acts. */
-export function SwipeActions({itemId, actions, isEnabled, children}) {
+/**
+ * Reveals a round button for each action on a left swipe, which never acts by
+ * itself. `renderContent` receives whether the buttons are revealed.
+ */
+export function SwipeActions({itemId, actions, isEnabled, renderContent}) {
   const styles = useStyles(createStyles);
   const swipeableRef = useRef(null);
   // The buttons mount on the first drag, which keeps cards cheap to scroll.
@@ -55,7 +58,7 @@ export function SwipeActions({itemId, actions, isEnabled, children}) {
       overshootFriction={8}
       ref={swipeableRef}
       renderRightActions={renderButtons}>
-      {children}
+      {renderContent(isRevealed)}
     </Swipeable>
   );
 }

@@ -6,26 +6,29 @@ import {Icon} from '../common/icon';
 import {SwitchIndicator} from '../common/switch_indicator';
 import {Touchable} from '../common/touchable';
 
-function RowText({title, description, color}) {
+/** `children` stand beside the text, or below it when both do not fit. */
+function RowText({title, description, color, children}) {
   return (
-    <View style={styles.text}>
-      <AppText color={color}>{title}</AppText>
-      {description && (
-        <AppText color="onSurfaceVariant" variant="metadata">
-          {description}
-        </AppText>
-      )}
+    <View style={styles.content}>
+      <View style={styles.text}>
+        <AppText color={color}>{title}</AppText>
+        {description && (
+          <AppText color="onSurfaceVariant" variant="metadata">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {children}
     </View>
   );
 }
 
 /** A row that is not a control itself. `graphic` is an element. */
-export function StatusRow({graphic, title, description, children}) {
+export function StatusRow({graphic, ...textProps}) {
   return (
     <View style={[styles.row, styles.statusRow]}>
       {graphic}
-      <RowText description={description} title={title} />
-      {children}
+      <RowText {...textProps} />
     </View>
   );
 }
@@ -34,6 +37,7 @@ export function ButtonRow({
   icon,
   title,
   description,
+  value,
   color,
   children,
   ...props
@@ -41,23 +45,21 @@ export function ButtonRow({
   return (
     <Touchable style={styles.row} {...props}>
       <Icon color={color} source={icon} />
-      <RowText color={color} description={description} title={title} />
+      <RowText color={color} description={description} title={title}>
+        {value && (
+          <AppText color="onSurfaceVariant" style={styles.text}>
+            {value}
+          </AppText>
+        )}
+      </RowText>
       {children}
     </Touchable>
   );
 }
 
-export function LinkRow({value, ...props}) {
+export function LinkRow(props) {
   return (
     <ButtonRow {...props}>
-      {value && (
-        <AppText
-          color="onSurfaceVariant"
-          numberOfLines={1}
-          style={styles.value}>
-          {value}
-        </AppText>
-      )}
       <Icon size={SIZE.mediumIcon} source={ChevronRight} />
     </ButtonRow>
   );
@@ -88,7 +90,14 @@ const styles = StyleSheet.create({
   },
   // The button at the end of the row has padding of its own.
   statusRow: {paddingRight: SPACING.xs},
-  text: {flex: 1},
-  value: {maxWidth: '45%'},
+  content: {
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  text: {flexShrink: 1},
   disabled: {opacity: DISABLED_OPACITY},
 });

@@ -13,6 +13,7 @@ import {FilledButton} from '../common/button';
 import {SearchField} from '../common/search_field';
 import {SegmentedControl} from '../common/segmented_control';
 import {useBottomPadding} from '../common/use_bottom_padding';
+import {useIsShortWindow} from '../common/use_is_short_window';
 import {SettingsGroup} from '../settings/settings_group';
 import {LinkRow} from '../settings/settings_rows';
 import {SharedContent} from './shared_content';
@@ -24,6 +25,7 @@ export const ShareForm = observer(({share}) => {
   const navigation = useNavigation();
   const {categoryActionStore, shareStore, snackbarStore} = useStores();
   const bottomPadding = useBottomPadding();
+  const isShortWindow = useIsShortWindow();
   const [mode, setMode] = useState('create');
   const [category, setCategory] = useState('');
   const [query, setQuery] = useState('');
@@ -33,6 +35,9 @@ export const ShareForm = observer(({share}) => {
   const target = isAppending
     ? notes.find(note => note.localId === targetId)
     : {category};
+
+  // In landscape or above the keyboard, the shared content would hide the list.
+  const needsRoomForNotes = isAppending && (isShortWindow || query !== '');
 
   async function pickCategory() {
     const path = await categoryActionStore.pickCategory({
@@ -57,8 +62,7 @@ export const ShareForm = observer(({share}) => {
 
   const header = (
     <View style={styles.header}>
-      {/* The keyboard leaves no room for both the shared content and search results. */}
-      {!(isAppending && query) && (
+      {!needsRoomForNotes && (
         <SharedContent lineCount={isAppending ? 3 : 8} share={share} />
       )}
       <SegmentedControl labels={MODE_LABELS} onChange={setMode} value={mode} />

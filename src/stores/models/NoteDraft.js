@@ -7,7 +7,7 @@ import {
 } from '../../markdown/checkboxes';
 import {rewriteImageLinks} from '../../markdown/image_links';
 import {DEFAULT_TITLE, getTitleAfterEdit} from '../../markdown/title';
-import {isContentTooLarge} from '../../utils/note_text';
+import {isContentTooLarge, normalizeContent} from '../../utils/note_text';
 import {Timer} from '../../utils/Timer';
 
 const SAVE_DELAY_MS = 1000;
@@ -137,15 +137,20 @@ export const NoteDraft = types
       writeNote: flow(function* () {
         const {startCategory, text} = self;
         const {category, content, localId, outcome} = yield* writeContent(text);
-        const hasNewerEdits = self.text !== text;
-        replaceText(
-          hasNewerEdits
-            ? rewriteImageLinks(self.text, startCategory, category)
-            : content,
-        );
+        if (self.text === text) {
+          self.startContent = content;
+          replaceText(content);
+        } else {
+          // The user typed during the write, so those edits start from `text`.
+          self.startContent = rewriteImageLinks(
+            normalizeContent(text),
+            startCategory,
+            category,
+          );
+          replaceText(rewriteImageLinks(self.text, startCategory, category));
+        }
         self.localId = localId;
         self.startCategory = category;
-        self.startContent = content;
         self.hasStorageFailed = false;
         if (outcome === SaveOutcome.CONFLICT) {
           self.noticeCode = 'editingCopy';
@@ -205,6 +210,10 @@ export const NoteDraft = types
         }
         self.text = text;
         saveTimer.start(self.save, SAVE_DELAY_MS);
+        // The edits that were just undone may have held back a remote change.
+        if (self.localId !== null && !self.hasUnsavedEdits) {
+          self.load();
+        }
         return true;
       },
 
@@ -240,6 +249,10 @@ export const NoteDraft = types
 
       revokeAccess() {
         self.hasAccess = false;
+      },
+
+      discardEdits() {
+        self.text = self.startContent;
       },
 
       dismissNotice() {
