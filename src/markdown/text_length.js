@@ -1,4 +1,4 @@
-import {getUtf8ByteCount} from '../utils/note_text';
+import {exceedsUtf8Bytes, getUtf8ByteCount} from '../utils/note_text';
 
 // East Asian scripts. An emoji already counts twice, as two code units.
 const WIDE_CHARACTER = /[\u2e80-\ud7a3\uf900-\ufaff\uff00-\uff60]/g;
@@ -20,7 +20,7 @@ export function takeCodePoints(text, maxCount) {
 
 /** Returns the code points of `text` that fit in `maxBytes` of UTF-8. */
 export function takeUtf8Bytes(text, maxBytes) {
-  if (getUtf8ByteCount(text) <= maxBytes) {
+  if (!exceedsUtf8Bytes(text, maxBytes)) {
     return text;
   }
   let byteCount = 0;

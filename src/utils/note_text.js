@@ -15,11 +15,16 @@ export function getUtf8ByteCount(text) {
   return byteCount;
 }
 
-export function isContentTooLarge(text) {
+/** Counts only a text that can exceed `maxBytes`, because counting is slow. */
+export function exceedsUtf8Bytes(text, maxBytes) {
   return (
-    text.length * MAX_BYTES_PER_CODE_UNIT > MAX_CONTENT_BYTES &&
-    getUtf8ByteCount(text) > MAX_CONTENT_BYTES
+    text.length * MAX_BYTES_PER_CODE_UNIT > maxBytes &&
+    getUtf8ByteCount(text) > maxBytes
   );
+}
+
+export function isContentTooLarge(text) {
+  return exceedsUtf8Bytes(text, MAX_CONTENT_BYTES);
 }
 
 /**

@@ -32,6 +32,10 @@ const HAS_EQUIVALENT = new RegExp(
 // One code point and those that can compose with it: combining marks, Hangul
 // vowels and final consonants, and half-width voicing marks.
 const CLUSTER = /[^][\p{M}\u1160-\u11ff\u314f-\u3163\uff9e\uff9f]*/gu;
+// Each cluster is one code unit in the listed ranges: Latin, Greek and Cyrillic,
+// Hebrew and Arabic letters, punctuation, kana, ideographs, Hangul syllables.
+const POSSIBLE_LONG_CLUSTER =
+  /[^\s!-\u02ff\u0370-\u0482\u05d0-\u05ea\u0621-\u064a\u2000-\u20cf\u3000-\u3029\u3041-\u3096\u30a0-\u30ff\u4e00-\u9fff\uac00-\ud7a3]/;
 
 /** Removes the differences that search ignores: case, normal form, accents. */
 export function foldText(text) {
@@ -63,6 +67,12 @@ function findOccurrences(foldedText, word) {
     start = foldedText.indexOf(word, end);
   }
   return ranges;
+}
+
+// Only a long cluster shrinks in folding. Without one, equal lengths also show
+// that no character has expanded.
+function hasSameOffsets(text, foldedText) {
+  return text.length === foldedText.length && !POSSIBLE_LONG_CLUSTER.test(text);
 }
 
 /** Returns, for each code unit of the folded `text`, its range in `text`. */
@@ -100,7 +110,7 @@ function mergeOverlaps(ranges) {
 export function findMatchRanges(text, words) {
   const foldedText = foldText(text);
   const ranges = words.flatMap(word => findOccurrences(foldedText, word));
-  if (ranges.length === 0 || !NON_ASCII.test(text)) {
+  if (ranges.length === 0 || hasSameOffsets(text, foldedText)) {
     return mergeOverlaps(ranges);
   }
   const sourceRanges = getSourceRanges(text);

@@ -38,6 +38,12 @@ describe('findMatchRanges', () => {
     ['a decomposed accent', 'un cafe\u0301 noir', 'café', 'cafe\u0301'],
     ['letters with a stroke', 'do Łodzi', 'lodzi', 'Łodzi'],
     ['a typographic apostrophe', "Don't go", 'don’t', "Don't"],
+    [
+      'text between an expansion and a contraction',
+      'ß tea e\u0301',
+      'tea',
+      'tea',
+    ],
     ['text after an emoji', '🌱 basil', 'basil', 'basil'],
     ['pattern characters as text', 'a 50%_(.*) b', '%_(.*)', '%_(.*)'],
   ])('finds %s', (_, text, query, expected) => {

@@ -5,9 +5,10 @@ import {
   toggleCheckbox,
   uncheckAll,
 } from '../../markdown/checkboxes';
+import {ByteCounter} from '../../markdown/editing/ByteCounter';
 import {rewriteImageLinks} from '../../markdown/image_links';
 import {DEFAULT_TITLE, getTitleAfterEdit} from '../../markdown/title';
-import {isContentTooLarge, normalizeContent} from '../../utils/note_text';
+import {MAX_CONTENT_BYTES, normalizeContent} from '../../utils/note_text';
 import {Timer} from '../../utils/Timer';
 
 const SAVE_DELAY_MS = 1000;
@@ -77,6 +78,7 @@ export const NoteDraft = types
   }))
   .actions(self => {
     const {conflictRepository, noteRepository, services} = getEnv(self);
+    const byteCounter = new ByteCounter();
     const saveTimer = new Timer(services.clock);
     let lastTask = Promise.resolve();
 
@@ -204,7 +206,7 @@ export const NoteDraft = types
 
       /** Returns false, and keeps the current text, if `text` is over the size limit. */
       setText(text) {
-        if (isContentTooLarge(text)) {
+        if (byteCounter.countBytes(text) > MAX_CONTENT_BYTES) {
           self.noticeCode = 'editTooLarge';
           return false;
         }
