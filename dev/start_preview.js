@@ -18,7 +18,6 @@ const config = createMetroConfig({
 
 runServer(config, {
   host: HOST,
-  watch: true,
   onReady: server =>
     console.log(`Deckle preview: http://${HOST}:${server.address().port}/`),
 });

@@ -1,4 +1,5 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import logger from '@nozbe/watermelondb/utils/common/logger';
 import {AppRegistry, BackHandler} from 'react-native';
 import {name as appName} from '../../app.json';
 import {App} from '../../src/screens/App';
@@ -8,6 +9,8 @@ import {FakeNativeMenu} from '../fake_services/fake_native_menu';
 import {addGalleryImage, createPreviewControls} from './preview_controls';
 import {PreviewBrowser} from './PreviewBrowser';
 import {PreviewClock} from './PreviewClock';
+
+logger.silence();
 
 const services = createFakeServices({
   browser: new PreviewBrowser(),

@@ -22,6 +22,7 @@ export function createMetroConfig(serverOptions = {}) {
     },
     serializer: {getModulesRunBeforeMainModule: () => []},
     server: serverOptions,
+    watchFolders: [PROJECT_DIRECTORY],
     transformer: {
       assetRegistryPath: 'react-native-web/dist/cjs/modules/AssetRegistry',
     },

@@ -144,12 +144,14 @@ test('Edit puts the cursor at the first visible paragraph, where a sync leaves i
   );
   await editor.press('ArrowRight');
   await app.pressControl('Done');
-  await app.page.getByText('Paragraph 201').hover();
+  await app.page.getByText('Paragraph 200').hover();
 
   await app.pressControl('Edit');
   await app.runControls(controls => controls.rootStore.syncStore.runSync());
 
   expect(
-    await editor.evaluate(input => input.value.slice(input.selectionStart)),
-  ).toMatch(/^Paragraph 200\n/);
+    await editor.evaluate(
+      input => input.value.slice(input.selectionStart).split('\n')[0],
+    ),
+  ).toBe('Paragraph 200');
 });

@@ -26,6 +26,7 @@ export function ImageViewer({image, onClose}) {
               <Image
                 accessibilityIgnoresInvertColors
                 resizeMethod="scale"
+                resizeMode="contain"
                 source={{uri: image.uri}}
                 style={fitContainer(image.aspectRatio, viewportSize)}
               />

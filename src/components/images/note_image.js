@@ -4,7 +4,7 @@ import {Touchable} from '../common/touchable';
 import {ImagePlaceholder} from './image_placeholder';
 import {useNoteImage} from './use_note_image';
 
-// A taller image is cropped in the note, and shown whole in the viewer.
+// A taller image is scaled down, so that it does not fill several screens.
 const MIN_ASPECT_RATIO = 0.4;
 
 function SourceImage({source, alt, category, remoteId, onOpen}) {
@@ -26,6 +26,7 @@ function SourceImage({source, alt, category, remoteId, onOpen}) {
       style={[styles.frame, size]}>
       <Image
         accessibilityIgnoresInvertColors
+        resizeMode="contain"
         source={{uri: image.uri}}
         style={styles.image}
       />

@@ -2,6 +2,9 @@ import {useEffect, useState} from 'react';
 import {Image} from 'react-native';
 import {useStores} from '../common/app_context';
 
+// Android can show a data: URI, but Image.getSize rejects it.
+const EMBEDDED_IMAGE_SIZE = {width: 640, aspectRatio: 4 / 3};
+
 async function loadSizedImage(imageStore, request) {
   const image = await imageStore.loadImage(request);
   if (image.state !== 'loaded') {
@@ -12,7 +15,12 @@ async function loadSizedImage(imageStore, request) {
       image.uri,
       (width, height) =>
         resolve({...image, width, aspectRatio: width / height}),
-      () => resolve({state: 'unavailable'}),
+      () =>
+        resolve(
+          image.uri.startsWith('data:')
+            ? {...image, ...EMBEDDED_IMAGE_SIZE}
+            : {state: 'unavailable'},
+        ),
     );
   });
 }

@@ -13,13 +13,15 @@ export function SwipeActions({itemId, actions, isEnabled, renderContent}) {
   const styles = useStyles(createStyles);
   const swipeableRef = useRef(null);
   // The buttons mount on the first drag, which keeps cards cheap to scroll.
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [hasButtons, setHasButtons] = useState(false);
+  const [openItemId, setOpenItemId] = useState(null);
 
-  // The list recycles this component for another item.
+  // The list can recycle an open row for another item.
   useEffect(() => {
-    swipeableRef.current.reset();
-    setIsRevealed(false);
-  }, [itemId]);
+    if (openItemId !== null && openItemId !== itemId) {
+      swipeableRef.current.close();
+    }
+  }, [itemId, openItemId]);
 
   function runAction(action) {
     swipeableRef.current.close();
@@ -30,7 +32,7 @@ export function SwipeActions({itemId, actions, isEnabled, renderContent}) {
     const width = actions.length * (SIZE.control + SPACING.md);
     return (
       <View style={[styles.buttons, {width}]}>
-        {isRevealed &&
+        {hasButtons &&
           actions.map(action => (
             <IconButton
               color={action.isDestructive ? 'error' : 'primary'}
@@ -53,12 +55,14 @@ export function SwipeActions({itemId, actions, isEnabled, renderContent}) {
     <Swipeable
       childrenContainerStyle={styles.content}
       enabled={isEnabled}
-      onSwipeableClose={() => setIsRevealed(false)}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setHasButtons(false)}
+      onSwipeableOpenStartDrag={() => setHasButtons(true)}
+      onSwipeableWillClose={() => setOpenItemId(null)}
+      onSwipeableWillOpen={() => setOpenItemId(itemId)}
       overshootFriction={8}
       ref={swipeableRef}
       renderRightActions={renderButtons}>
-      {renderContent(isRevealed)}
+      {renderContent(openItemId === itemId)}
     </Swipeable>
   );
 }

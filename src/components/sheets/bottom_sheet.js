@@ -1,11 +1,20 @@
 import {useEffect, useRef} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
-import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import ActionSheet, {useScrollHandlers} from 'react-native-actions-sheet';
+import {LegacyScrollView} from 'react-native-gesture-handler';
 import {useTheme} from 'react-native-paper';
 import {RADIUS, SIZE, SPACING} from '../../theme/layout';
 import {useStyles} from '../../theme/use_styles';
 import {AppText} from '../common/app_text';
 import {useBackHandler} from '../common/use_back_handler';
+
+// The sheet's own ScrollView passes `simultaneousHandlers`, which only the legacy
+// components of gesture-handler 3 accept. Without it, dragging cancels scrolling.
+function SheetScrollView(props) {
+  return (
+    <LegacyScrollView bounces={false} {...useScrollHandlers()} {...props} />
+  );
+}
 
 /**
  * Opens when mounted. `renderContent` receives `closeSheet(result)`, and
@@ -52,9 +61,9 @@ export function BottomSheet({title, renderContent, onClose}) {
         variant="subtitle">
         {title}
       </AppText>
-      <ScrollView contentContainerStyle={styles.content}>
+      <SheetScrollView contentContainerStyle={styles.content}>
         {renderContent(closeSheet)}
-      </ScrollView>
+      </SheetScrollView>
     </ActionSheet>
   );
 }

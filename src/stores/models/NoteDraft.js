@@ -199,10 +199,12 @@ export const NoteDraft = types
       handleNoteChange: change => enqueueTask(() => self.applyChange(change)),
 
       /** Never rejects: a failure sets `hasStorageFailed` and keeps the text. */
-      save() {
+      save: flow(function* () {
         saveTimer.cancel();
-        return enqueueTask(() => self.hasUnsavedEdits && self.writeNote());
-      },
+        yield enqueueTask(() => self.hasUnsavedEdits && self.writeNote());
+        // The write has queued the read that updates `summary`.
+        yield lastTask;
+      }),
 
       /** Returns false, and keeps the current text, if `text` is over the size limit. */
       setText(text) {
