@@ -110,10 +110,6 @@ export class FaultInjector {
     return {received: arrival.promise, release: release.resolve};
   }
 
-  clearFaults() {
-    this.faults = [];
-  }
-
   addFault(filter, handleRequest) {
     this.faults.push({count: 1, skipCount: 0, ...filter, handleRequest});
   }

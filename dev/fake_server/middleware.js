@@ -36,7 +36,7 @@ export function createRequestLogger(server) {
       query: {...request.query},
       headers: {...request.headers},
       body: request.body,
-      requestByteCount: request.bytes.length,
+
       status: null,
       responseByteCount: 0,
     };

@@ -2,7 +2,7 @@
 import {rmSync} from 'fs';
 import {availableParallelism} from 'os';
 import {runBuild} from 'metro';
-import pLimit from 'p-limit';
+import createLimiter from 'p-limit';
 import {launchChromium} from '../chromium/launch_chromium';
 import {createMetroConfig} from '../preview/metro_config';
 import {OUTPUT_DIRECTORY, captureScene} from './capture_scene';
@@ -38,7 +38,7 @@ async function takeScreenshots(nameFilters) {
     platform: 'web',
   });
   const browser = await launchChromium();
-  const runLimited = pLimit(availableParallelism());
+  const runLimited = createLimiter(availableParallelism());
 
   async function reportScene(name, prepareScene) {
     const problems = await captureScene({

@@ -50,7 +50,6 @@ export class UploadRepository {
 
   updateUpload(id, {state, attempts}) {
     return this.#database.write(async () => {
-      // A conflict may have changed note_local_id since the caller read the row.
       const rows = await fetchRows(
         this.#database,
         TableName.PENDING_UPLOADS,

@@ -1,5 +1,6 @@
+import {splitPath} from '../utils/split_path';
 import {replaceImageDestinations} from './image_destinations';
-import {getLinkPath, isUrl, resolvePath, splitPath} from './link_paths';
+import {getLinkPath, isUrl, resolvePath} from './link_paths';
 import {decodePercent} from './parser';
 
 /** The directory for inserted images, inside the notes directory. */

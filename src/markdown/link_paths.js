@@ -1,3 +1,5 @@
+import {splitPath} from '../utils/split_path';
+
 const SCHEME_OR_HOST = /^(?:[a-z][a-z\d+.-]*:|\/\/)/i;
 
 export function isUrl(destination) {
@@ -8,10 +10,6 @@ export function isUrl(destination) {
 export function getLinkPath(destination) {
   // The # of a character reference such as &#32; starts no fragment.
   return destination.split(/\?|(?<!&)#/, 1)[0];
-}
-
-export function splitPath(path) {
-  return path.split('/').filter(Boolean);
 }
 
 /**

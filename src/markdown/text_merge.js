@@ -79,12 +79,9 @@ function joinLines(lines, lineEnding) {
 
 /**
  * Returns the three-way merge of both texts, or null when both changed the same
- * lines, `baseText` is null, or a text has more than MAX_DIFF_LINE_COUNT lines.
+ * lines, or a text has more than MAX_DIFF_LINE_COUNT lines.
  */
 export function mergeTexts({baseText, serverText, localText}) {
-  if (baseText === null) {
-    return null;
-  }
   const allLines = [baseText, serverText, localText].map(splitLines);
   if (allLines.some(lines => lines.length > MAX_DIFF_LINE_COUNT)) {
     return null;

@@ -22,7 +22,7 @@ function createMenuAction(action, theme) {
 }
 
 /** Opens on a long press. `children` keep their taps and accessibility. */
-export function NativeMenu({actions, onSelect, title, theme, style, children}) {
+export function NativeMenu({actions, onSelect, theme, style, children}) {
   return (
     <MenuView
       actions={actions.map(action => createMenuAction(action, theme))}
@@ -31,8 +31,7 @@ export function NativeMenu({actions, onSelect, title, theme, style, children}) {
       preferredMenuElementOrder="fixed"
       shouldOpenOnLongPress
       style={style}
-      themeVariant={theme}
-      title={title}>
+      themeVariant={theme}>
       {children}
     </MenuView>
   );

@@ -1,7 +1,8 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {ConflictChoice} from '../database/note_codes';
 import {NoteErrorCode} from '../database/NoteError';
-import {compareTexts, mergeTexts} from '../markdown/comparison';
+import {compareTexts} from '../markdown/comparison';
+import {mergeTexts} from '../markdown/text_merge';
 import {flowWithErrorMessage} from './flow_with_error_message';
 
 const DISCARD_QUESTIONS = {

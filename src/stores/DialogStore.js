@@ -10,7 +10,7 @@ export const DialogStore = types
   .volatile(() => ({request: null}))
   .actions(self => {
     function openRequest(type, props) {
-      self.request?.resolve(null);
+      self.dismissRequest();
       return new Promise(resolve => {
         self.request = {id: uniqueId(), type, props, resolve};
       });
@@ -39,6 +39,11 @@ export const DialogStore = types
 
       /** {apps, selectedAppId} -> the chosen app */
       askTaskApp: props => openRequest('taskApp', props),
+
+      dismissRequest() {
+        self.request?.resolve(null);
+        self.request = null;
+      },
 
       // A sheet answers after its closing animation, when it may have been replaced.
       answerRequest(request, answer) {

@@ -133,10 +133,12 @@ const RootStore = types
         yield self.openNoteStore.discardDrafts();
         yield resetDatabase(database);
         self.accountStore.reset();
+        self.dialogStore.dismissRequest();
         self.categoryStore.reset();
         self.noteListStore.reset();
         self.searchStore.reset();
         self.snackbarStore.dismissMessage();
+        yield self.shareStore.discardAllShares();
         yield* deleteDataOutsideDatabase();
         self.status = 'ready';
       }),

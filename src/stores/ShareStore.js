@@ -1,6 +1,6 @@
 import uniqueId from 'lodash/uniqueId';
-import {getEnv, getRoot, types} from 'mobx-state-tree';
-import pLimit from 'p-limit';
+import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import createLimiter from 'p-limit';
 import {NoteErrorCode} from '../database/NoteError';
 import {inspectImage} from '../sync/images/image_files';
 import {isContentTooLarge} from '../utils/note_text';
@@ -37,7 +37,7 @@ export const ShareStore = types
   }))
   .actions(self => {
     const {noteRepository, services} = getEnv(self);
-    const runInOrder = pLimit(1);
+    const runInOrder = createLimiter(1);
 
     function* readShare(received) {
       const share = {
@@ -119,6 +119,12 @@ export const ShareStore = types
           return note;
         } finally {
           self.isSaving = false;
+        }
+      }),
+
+      discardAllShares: flow(function* () {
+        while (self.currentShare) {
+          yield* removeCurrentShare();
         }
       }),
 

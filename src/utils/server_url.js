@@ -1,5 +1,6 @@
 import ipaddr from 'ipaddr.js';
 import punycode from 'punycode.js';
+import {splitPath} from './split_path';
 
 const SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
 const MISTYPED_SCHEME = /^https?(:\/[^/]|:?\/?$|\/)/i;
@@ -42,10 +43,6 @@ function isPrivateHost(hostname) {
   return ipaddr.isValid(address)
     ? PRIVATE_IP_RANGES.includes(ipaddr.process(address).range())
     : PRIVATE_DOMAIN.test(hostname);
-}
-
-function splitPath(pathname) {
-  return pathname.split('/').filter(Boolean);
 }
 
 function parseHttpUrl(address) {

@@ -53,6 +53,15 @@ describe('preview', () => {
     expect(screen.queryByRole('button', {name: 'Edit'})).toBeNull();
   });
 
+  test('a read-only note has no Uncheck all', async () => {
+    await openNote({content: '- [x] passport', readonly: true});
+
+    await pressControl('More');
+
+    await screen.findByText('Share text');
+    expect(screen.queryByText('Uncheck all')).toBeNull();
+  });
+
   test('find counts the matches and steps through them', async () => {
     await openNote({content: 'tram\n\nbus\n\nTram'});
     await pressControl('Find');
@@ -145,7 +154,7 @@ describe('menu', () => {
     expect(await screen.findByText('No notes yet')).toBeOnTheScreen();
   });
 
-  test('Send to tasks within the save delay uses the text just typed', async () => {
+  test('Send to tasks has the text just typed, without waiting for the save timer', async () => {
     const app = await launchApp();
     await pressControl('New note');
     await fillField('Note text', 'Call the vet\nbefore noon');

@@ -61,6 +61,21 @@ describe('sign-out', () => {
     );
   });
 
+  test('drops the shares and the dialog that waited below the Lock screen', async () => {
+    const {stores} = await createStoreFixture();
+    await stores.shareStore.receiveShare({
+      subject: '',
+      text: 'private',
+      filePaths: [],
+    });
+    stores.dialogStore.showNotice({title: 'Private'});
+
+    await stores.deleteLocalData();
+
+    expect(stores.shareStore.shares).toEqual([]);
+    expect(stores.dialogStore.request).toBeNull();
+  });
+
   test('stores nothing from a sync that was running', async () => {
     const app = await createStoreFixture();
     app.server.createNote({content: 'Late'});
@@ -121,7 +136,7 @@ describe('launch', () => {
     expect(await app.services.credentialStorage.getCredentials()).toBeNull();
   });
 
-  test('takes the system theme until the user chooses one', async () => {
+  test('takes the system theme when none is stored', async () => {
     const app = await createStoreFixture();
     await app.kill();
     app.services.appearance.systemTheme = 'dark';

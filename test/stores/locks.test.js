@@ -159,22 +159,34 @@ describe('a locked note after a cancelled prompt', () => {
       {appId: 'org.tasks', title: 'Router', description: ''},
     ]);
   });
+});
 
-  test('opens on the second prompt and stays unchanged, though prompts change the app state', async () => {
-    const {app, openNoteStore} = await createLockedNote();
+describe('a cancelled and then a successful prompt that each change the app state', () => {
+  async function openLockedNote() {
+    const app = await createStoreFixture([{content: 'Router'}]);
+    await app.lockNote('Router');
     const results = ['cancelled', 'success'];
-    const authenticate = jest.fn(() =>
+    app.services.biometrics.authenticate = jest.fn(() =>
       app.spendTimeInBackground(1000).then(() => results.shift()),
     );
-    app.services.biometrics.authenticate = authenticate;
     const draft = await app.openDraft('Router');
+    await app.stores.openNoteStore.requestAccess(draft);
+    return {app, draft};
+  }
 
-    await openNoteStore.requestAccess(draft);
-    await openNoteStore.closeDraft(draft);
-    await app.runSync();
+  test('open the note without a third prompt', async () => {
+    const {app, draft} = await openLockedNote();
 
     expect(draft.view).toBe('preview');
-    expect(authenticate).toHaveBeenCalledTimes(2);
+    expect(app.services.biometrics.authenticate).toHaveBeenCalledTimes(2);
+  });
+
+  test('cause no write to the server', async () => {
+    const {app, draft} = await openLockedNote();
+
+    await app.stores.openNoteStore.closeDraft(draft);
+    await app.runSync();
+
     expect(app.writeMethods).toEqual([]);
   });
 });

@@ -26,6 +26,10 @@ async function launchApp(serverFixture, {storage, maxBytes}) {
   };
   const imageCache = new ImageCache({...dependencies, maxBytes});
   const uploadQueue = new UploadQueue({...dependencies, imageCache});
+  let failedCounts = {};
+  uploadQueue.subscribe(counts => {
+    failedCounts = counts;
+  });
   await uploadQueue.start();
 
   function importImage({bytes = createImageBytes(), noteLocalId = null} = {}) {
@@ -86,6 +90,7 @@ async function launchApp(serverFixture, {storage, maxBytes}) {
     ...databaseFixture,
     uploadQueue,
     uploadRepository,
+    getFailedCounts: () => failedCounts,
     getImageUri,
     getStoredPaths: () => fileStorage.getPathsUnder(fileStorage.rootDirectory),
     getPutCount: () =>

@@ -50,6 +50,10 @@
       #root {
         display: flex;
       }
+      input,
+      textarea {
+        outline: none;
+      }
     </style>
   </head>
   <body>

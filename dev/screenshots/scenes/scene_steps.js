@@ -1,7 +1,7 @@
 export const LONG_TITLE =
   'Minutes of the extraordinary general meeting about the replacement of the communal boiler';
 
-export const DEEP_CATEGORY =
+const DEEP_CATEGORY =
   'Home/Residents association and building management/Meetings/2027/Spring/Drafts';
 
 export function findServerNote(nextcloud, title) {

@@ -30,8 +30,6 @@ function createStyles(colors) {
       fontFamily: TEXT_STYLES.body.fontFamily,
       fontSize: TEXT_STYLES.body.fontSize,
       minWidth: 0,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
       paddingHorizontal: 0,
       paddingVertical: SPACING.sm,
     },

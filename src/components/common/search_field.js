@@ -1,18 +1,16 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import {StyleSheet, View} from 'react-native';
-import {RADIUS, SIZE, SPACING} from '../../theme/layout';
-import {useStyles} from '../../theme/use_styles';
+import {SIZE} from '../../theme/layout';
 import {AppTextInput} from './app_text_input';
 import {Icon} from './icon';
 import {IconButton} from './icon_button';
+import {SearchFrame} from './search_frame';
 
 const MAX_QUERY_LENGTH = 200;
 
 export function SearchField({value, onChangeText, style, ...inputProps}) {
-  const styles = useStyles(createStyles);
   return (
-    <View style={[styles.field, style]}>
+    <SearchFrame style={style}>
       <Icon size={SIZE.mediumIcon} source={Search} />
       <AppTextInput
         aria-label="Search notes"
@@ -33,21 +31,6 @@ export function SearchField({value, onChangeText, style, ...inputProps}) {
           size={SIZE.mediumIcon}
         />
       )}
-    </View>
+    </SearchFrame>
   );
-}
-
-function createStyles(colors) {
-  return StyleSheet.create({
-    field: {
-      alignItems: 'center',
-      backgroundColor: colors.surfaceVariant,
-      borderRadius: RADIUS.full,
-      flexDirection: 'row',
-      gap: SPACING.sm,
-      minHeight: SIZE.touchTarget,
-      overflow: 'hidden',
-      paddingLeft: SPACING.md,
-    },
-  });
 }

@@ -1,10 +1,11 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {useServices} from './app_context';
 
 /** Handles Android's back button. The handler that was enabled last runs. */
 export function useBackHandler(onBack, isEnabled = true) {
   const {backButton} = useServices();
-  const handleBack = useEffectEvent(onBack);
+  const handleBack = useLatestCallback(onBack);
 
   useEffect(() => {
     if (!isEnabled) {
@@ -14,5 +15,5 @@ export function useBackHandler(onBack, isEnabled = true) {
       handleBack();
       return true;
     });
-  }, [backButton, isEnabled]);
+  }, [backButton, handleBack, isEnabled]);
 }

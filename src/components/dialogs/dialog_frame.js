@@ -4,6 +4,7 @@ import {Dialog} from 'react-native-paper';
 import {RADIUS, SIZE, SPACING} from '../../theme/layout';
 import {AppText} from '../common/app_text';
 import {Overlay} from '../common/overlay';
+import {useAnnouncement} from '../common/use_announcement';
 
 export function DialogFrame({
   title,
@@ -12,6 +13,7 @@ export function DialogFrame({
   onDismiss,
   closesOnBackdrop = true,
 }) {
+  useAnnouncement(title);
   return (
     <Overlay>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>

@@ -31,7 +31,7 @@ export function NoteEditor({ref, livePreview, onInsertImage, ...sessionProps}) {
       undo: () => session.undo(),
       redo: () => session.redo(),
       insertBlock: markdown => session.insertBlock(markdown),
-      getCursorOffset: () => session.getCursorOffset(),
+
       replaceText: text => session.replaceText(text),
     }),
     [session],

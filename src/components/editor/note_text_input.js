@@ -34,8 +34,6 @@ function createStyles(colors) {
       ...TEXT_STYLES.note,
       color: colors.onSurface,
       flex: 1,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
       paddingBottom: SPACING.sm,
       paddingHorizontal: SPACING.xl,
       paddingTop: SPACING.xs,

@@ -11,7 +11,7 @@ import {GoBackButton} from './go_back_button';
 import {HeaderBar, HeaderSpacer} from './header_bar';
 
 function getMenuActions({delete: deleteAction, ...otherActions}, draft) {
-  const uncheckAction = draft.hasCheckedBoxes && {
+  const uncheckAction = draft.canUncheckAll && {
     id: 'uncheckAll',
     title: 'Uncheck all',
     icon: ListRestart,
@@ -34,7 +34,8 @@ export const PreviewHeader = observer(({draft, onFind}) => {
       title: note.title,
       options: getMenuActions(actions, draft),
     });
-    const isDone = await action?.run();
+    // The note can have locked again while the menu was open.
+    const isDone = draft.view === 'preview' && (await action?.run());
     if (isDone && action === actions.delete) {
       navigation.goBack();
     }

@@ -1,13 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
-import {StyleSheet, View} from 'react-native';
-import {RADIUS, SIZE, SPACING} from '../../theme/layout';
-import {useStyles} from '../../theme/use_styles';
+import {StyleSheet} from 'react-native';
+import {SPACING} from '../../theme/layout';
 import {formatNumber} from '../../utils/format';
 import {AppText} from '../common/app_text';
 import {AppTextInput} from '../common/app_text_input';
 import {IconButton} from '../common/icon_button';
+import {SearchFrame} from '../common/search_frame';
 import {useAnnouncement} from '../common/use_announcement';
 import {HeaderBar} from '../header/header_bar';
 
@@ -25,13 +25,12 @@ function formatStatus({query, matchCount, activeMatchIndex}) {
 
 /** Replaces the note's header row while finding. `find` comes from useFind. */
 export function FindBar({find, onClose, autoFocus}) {
-  const styles = useStyles(createStyles);
   const status = formatStatus(find);
   useAnnouncement(status);
   return (
     <HeaderBar>
       <IconButton icon={X} label="Close find" onPress={onClose} />
-      <View style={styles.field}>
+      <SearchFrame style={styles.field}>
         <AppTextInput
           aria-label="Find in note"
           autoCapitalize="none"
@@ -48,7 +47,7 @@ export function FindBar({find, onClose, autoFocus}) {
           variant="metadata">
           {status}
         </AppText>
-      </View>
+      </SearchFrame>
       <IconButton
         icon={ChevronUp}
         isDisabled={find.matchCount === 0}
@@ -65,18 +64,6 @@ export function FindBar({find, onClose, autoFocus}) {
   );
 }
 
-function createStyles(colors) {
-  return StyleSheet.create({
-    field: {
-      alignItems: 'center',
-      backgroundColor: colors.surfaceVariant,
-      borderRadius: RADIUS.full,
-      flex: 1,
-      flexDirection: 'row',
-      gap: SPACING.sm,
-      marginHorizontal: SPACING.xs,
-      minHeight: SIZE.touchTarget,
-      paddingHorizontal: SPACING.md,
-    },
-  });
-}
+const styles = StyleSheet.create({
+  field: {flex: 1, marginHorizontal: SPACING.xs, paddingRight: SPACING.md},
+});

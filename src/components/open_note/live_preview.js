@@ -1,7 +1,6 @@
 import {reaction} from 'mobx';
 import {useEffect, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {RADIUS, SPACING} from '../../theme/layout';
+import {SPACING} from '../../theme/layout';
 import {Timer} from '../../utils/Timer';
 import {useServices} from '../common/app_context';
 import {DraftPreview} from './draft_preview';
@@ -34,24 +33,13 @@ export function LivePreview({draft}) {
   }, [cursorOffset]);
 
   return (
-    <View style={styles.pane}>
-      <DraftPreview
-        bottomPadding={SPACING.lg}
-        content={text}
-        draft={draft}
-        initialOffset={cursorOffset}
-        previewRef={previewRef}
-        variant="live"
-      />
-    </View>
+    <DraftPreview
+      bottomPadding={SPACING.lg}
+      content={text}
+      draft={draft}
+      initialOffset={cursorOffset}
+      previewRef={previewRef}
+      variant="live"
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  pane: {
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-    flex: 1,
-    overflow: 'hidden',
-  },
-});

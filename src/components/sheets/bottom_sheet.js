@@ -6,6 +6,7 @@ import {useTheme} from 'react-native-paper';
 import {RADIUS, SIZE, SPACING} from '../../theme/layout';
 import {useStyles} from '../../theme/use_styles';
 import {AppText} from '../common/app_text';
+import {useAnnouncement} from '../common/use_announcement';
 import {useBackHandler} from '../common/use_back_handler';
 
 // The sheet's own ScrollView passes `simultaneousHandlers`, which only the legacy
@@ -25,6 +26,7 @@ export function BottomSheet({title, renderContent, onClose}) {
   const styles = useStyles(createStyles);
   const sheetRef = useRef(null);
   const resultRef = useRef(null);
+  useAnnouncement(title);
 
   function closeSheet(result) {
     resultRef.current = result;

@@ -23,13 +23,14 @@ export const AppLockBoundary = observer(({children}) => {
   }, [hasProtectedContent, windowPrivacy]);
 
   // The last frame is on screen again before the app can decide whether to lock.
-  const isObscured = isInBackground && hasProtectedContent && !isAppLocked;
+  const hasBackgroundCover =
+    isInBackground && hasProtectedContent && !isAppLocked;
   return (
     <>
-      <Underlay isCovered={isAppLocked || isObscured}>
+      <Underlay isCovered={isAppLocked || hasBackgroundCover}>
         {hasUnlocked && children}
       </Underlay>
-      {isObscured && <LaunchScreen />}
+      {hasBackgroundCover && <LaunchScreen />}
       {isAppLocked && <LockScreen />}
     </>
   );

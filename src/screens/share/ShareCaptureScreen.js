@@ -16,9 +16,9 @@ import {ShareForm} from '../../components/share/share_form';
 import {getErrorMessage} from '../../stores/error_messages';
 
 export const ShareCaptureScreen = observer(({share, onDefer}) => {
-  const {accountStore, shareStore} = useStores();
+  const {accountStore, dialogStore, shareStore} = useStores();
   const shareCount = shareStore.shares.length;
-  useBackHandler(shareStore.discardShare);
+  useBackHandler(shareStore.discardShare, dialogStore.request === null);
 
   // An editor below this screen may still have the focus.
   useEffect(() => {

@@ -44,8 +44,10 @@ export const NoteDraft = types
     get hasUnsavedEdits() {
       return self.text !== self.startContent;
     },
-    get hasCheckedBoxes() {
-      return countCheckboxes(self.text).checkedCount > 0;
+    get canUncheckAll() {
+      return (
+        !self.summary.readonly && countCheckboxes(self.text).checkedCount > 0
+      );
     },
     /** 'loading', 'locked', 'unavailable', 'editor' or 'preview' */
     get view() {

@@ -81,11 +81,7 @@ export class UploadQueue {
     return (await getNeededUploads(this.#dependencies)).length;
   }
 
-  /** Returns the number of failed uploads by the `localId` of their note. */
-  getFailedCounts() {
-    return this.#failedCounts;
-  }
-
+  /** `listener` receives the number of failed uploads by the `localId` of their note. */
   subscribe(listener) {
     this.#listeners.add(listener);
     return () => this.#listeners.delete(listener);

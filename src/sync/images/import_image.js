@@ -1,5 +1,5 @@
 import {IMAGE_DIRECTORY} from '../../markdown/image_links';
-import {splitPath} from '../../markdown/link_paths';
+import {splitPath} from '../../utils/split_path';
 import {createImageFileName, inspectImage} from './image_files';
 import {ImageError, ImageErrorCode} from './ImageError';
 

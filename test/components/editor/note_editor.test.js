@@ -188,7 +188,7 @@ test('keeps the cursor at the same text after a remote change', () => {
 
   act(() => ref.current.replaceText('New\nPlan'));
 
-  expect(ref.current.getCursorOffset()).toBe(6);
+  expect(getInput()).toHaveProp('selection', {start: 6, end: 6});
 });
 
 test('shows the live preview without remounting the input', () => {

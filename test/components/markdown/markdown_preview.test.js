@@ -154,10 +154,15 @@ describe('images', () => {
 describe('checklists', () => {
   const CHECKLIST = '- [x] **Oat** milk\n- [ ] Lemons';
 
-  test('names a checkbox by its text and strikes checked text through', () => {
+  test('names a checkbox by its text', () => {
     renderComponent(<MarkdownPreview content={CHECKLIST} />);
 
     expect(screen.getByRole('checkbox', {name: 'Oat milk'})).toBeChecked();
+  });
+
+  test('strikes checked text through', () => {
+    renderComponent(<MarkdownPreview content={CHECKLIST} />);
+
     expect(screen.getByText('Oat milk')).toHaveStyle({
       textDecorationLine: 'line-through',
     });

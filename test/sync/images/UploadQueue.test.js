@@ -98,7 +98,7 @@ describe('uploading', () => {
     await app.runAllAttempts();
 
     expect(app.server.getFile(app.remotePath).toString()).toBe('other');
-    expect(app.uploadQueue.getFailedCounts()).toEqual({[app.localId]: 1});
+    expect(app.getFailedCounts()).toEqual({[app.localId]: 1});
   });
 
   test('goes on to the next image after a failure', async () => {
@@ -172,7 +172,7 @@ describe('attempts', () => {
 
     await app.runAllAttempts();
 
-    expect(app.uploadQueue.getFailedCounts()).toEqual({[app.localId]: 1});
+    expect(app.getFailedCounts()).toEqual({[app.localId]: 1});
   });
 
   test('are not made after stop', async () => {
@@ -191,9 +191,9 @@ describe('a failed upload', () => {
   test('is still counted after a restart', async () => {
     const {localId, restartApp} = await createFailedUpload();
 
-    const {uploadQueue} = await restartApp();
+    const app = await restartApp();
 
-    expect(uploadQueue.getFailedCounts()).toEqual({[localId]: 1});
+    expect(app.getFailedCounts()).toEqual({[localId]: 1});
   });
 
   test('is sent on a retry of its note', async () => {

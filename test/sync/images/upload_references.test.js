@@ -77,5 +77,5 @@ test('counts a failure for the conflict copy that has the link', async () => {
   await app.runAllAttempts();
 
   expect(copy.outcome).toBe('conflict');
-  expect(app.uploadQueue.getFailedCounts()).toEqual({[copy.localId]: 1});
+  expect(app.getFailedCounts()).toEqual({[copy.localId]: 1});
 });

@@ -1,0 +1,3 @@
+export function splitPath(path) {
+  return path.split('/').filter(Boolean);
+}
