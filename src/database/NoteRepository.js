@@ -21,6 +21,14 @@ import {NoteError, NoteErrorCode} from './NoteError';
 import {NoteTransaction} from './NoteTransaction';
 import {saveEdit} from './save_content';
 
+async function getExistingNotes(transaction, localIds) {
+  const notes = await transaction.getNotes(matchListedIds(localIds));
+  if (notes.length === 0) {
+    throw new NoteError(NoteErrorCode.MISSING);
+  }
+  return notes;
+}
+
 export class NoteRepository {
   constructor({database, clock}) {
     this.database = database;
@@ -136,12 +144,17 @@ export class NoteRepository {
   }
 
   clearNotice(localId) {
-    return this.setFields([localId], {noticeCode: null});
+    return this.runTransaction(async transaction => {
+      const note = await transaction.getListedNote(localId);
+      if (note) {
+        transaction.putNote({...note, noticeCode: null});
+      }
+    });
   }
 
   moveNotes(localIds, category) {
     return this.runTransaction(async transaction => {
-      const notes = await transaction.getNotes(matchListedIds(localIds));
+      const notes = await getExistingNotes(transaction, localIds);
       return changeWritableNotes(notes, note =>
         transaction.putNote(moveNote(note, category)),
       );
@@ -158,17 +171,14 @@ export class NoteRepository {
   /** Sets `fields` that a read-only note accepts too. */
   setFields(localIds, fields) {
     return this.runTransaction(async transaction => {
-      const notes = await transaction.getNotes(matchListedIds(localIds));
+      const notes = await getExistingNotes(transaction, localIds);
       notes.forEach(note => transaction.putNote({...note, ...fields}));
     });
   }
 
   editNote(localId, getEditedNote) {
     return this.runTransaction(async transaction => {
-      const note = await transaction.getListedNote(localId);
-      if (!note) {
-        throw new NoteError(NoteErrorCode.MISSING);
-      }
+      const [note] = await getExistingNotes(transaction, [localId]);
       if (note.readonly) {
         throw new NoteError(NoteErrorCode.READONLY);
       }

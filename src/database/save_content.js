@@ -55,9 +55,8 @@ export async function saveEdit(
   {localId, content, startContent, startCategory, summary, modified},
 ) {
   const note = await transaction.getListedNote(localId);
-  const category = startCategory ?? (note ?? summary).category;
-  const start = {content: startContent, category};
-  const edited = {content, category, modified};
+  const start = {content: startContent, category: startCategory};
+  const edited = {content, category: startCategory, modified};
 
   if (content === startContent) {
     return describeSave(SaveOutcome.UNCHANGED, note ?? {...start, localId});

@@ -77,6 +77,14 @@ describe.each([
 ])('%s', (methodName, needsSync, getArguments) => {
   beforeEach(() => noteRepository[methodName](...getArguments(note)));
 
+  test('rejects for a note that is gone', async () => {
+    await noteRepository.deleteNotes([note.localId]);
+
+    const change = noteRepository[methodName](...getArguments(note));
+
+    await expect(change).rejects.toMatchObject({code: 'missing'});
+  });
+
   test('keeps the modified date', async () => {
     expect((await fixture.reloadNote(note)).modified).toBe(note.modified);
   });

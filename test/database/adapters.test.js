@@ -1,6 +1,5 @@
 import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import {resetDatabase} from '../../src/database/create_database';
-import {compareSummaries} from '../../src/database/note_summary';
 import {createSqliteStorage} from '../support/sqlite_adapter';
 import {createSyncFixture} from '../support/sync_fixture';
 
@@ -55,14 +54,15 @@ describe.each([
     expect(summaries.map(summary => summary.title)).toEqual(['A', 'D', 'C']);
   });
 
-  test('lists notes of the same date in the order of compareSummaries', async () => {
+  test('limits notes of the same date to the start of the whole list', async () => {
     for (const content of 'ABCDEFGH') {
       await noteRepository.createNote({content});
     }
 
-    const summaries = await noteRepository.getSummaries();
+    const firstSummaries = await noteRepository.getSummaries({limit: 4});
 
-    expect([...summaries].reverse().sort(compareSummaries)).toEqual(summaries);
+    const allSummaries = await noteRepository.getSummaries();
+    expect(firstSummaries).toEqual(allSummaries.slice(0, 4));
   });
 
   test('keeps the last of several saves', async () => {
