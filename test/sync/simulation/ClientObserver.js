@@ -75,7 +75,7 @@ export class ClientObserver {
         note?.modified === modified && isSameText(note.content, content);
       if (!isIntact && !this.#idPairs.some(({remoteId}) => remoteId === id)) {
         // Limit: someone edited, or deleted, an unconfirmed create first.
-        this.expectReturn(id, content);
+        this.history.expectNote(`${this.userName} reposts ${id}`, content);
       }
     }
   }
