@@ -7,8 +7,6 @@ import {
   splitLines,
 } from './line_diff';
 
-export {mergeTexts} from './text_merge';
-
 const CONTEXT_LINE_COUNT = 2;
 const MIN_COLLAPSED_LINE_COUNT = 2;
 // A longer run of changed lines has several lines in each row.
