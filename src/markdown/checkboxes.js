@@ -1,9 +1,13 @@
+import {getFrontMatterLength} from './front_matter';
 import {getLineOffsets} from './line_offsets';
 import {parseBlocks} from './parser';
 
 // The Nextcloud web app accepts a non-breaking space in a checkbox too.
 export const CHECKBOX_MARK = /^\[[ \u00a0xX]\](?:\s+|$)/;
 const POSSIBLE_CHECKBOX = /\[[ \u00a0xX]\]/;
+const POSSIBLE_FENCE = /```|~~~/;
+// An unindented line after a blank one ends every block but a fenced one.
+const SECTION_BOUNDARY = /\n\r?\n(?=\S)/;
 
 function isCheckedState(character) {
   return character === 'x' || character === 'X';
@@ -32,15 +36,33 @@ export function getCheckboxOffset(content, lineOffset) {
 }
 
 function findCheckboxes(content) {
-  if (!POSSIBLE_CHECKBOX.test(content)) {
-    return [];
-  }
   const {tokens} = parseBlocks(content);
   return tokens.map((_, index) => readCheckbox(tokens, index)).filter(Boolean);
 }
 
+/**
+ * Removes the sections that can neither hold a checkbox nor hide one in a code
+ * block, because parsing them is most of a write's time on Hermes. The first
+ * section stays, so that no other is mistaken for front matter.
+ */
+function removeIrrelevantSections(content) {
+  const bodyOffset = getFrontMatterLength(content);
+  const sections = content
+    .slice(bodyOffset)
+    .split(SECTION_BOUNDARY)
+    .filter(
+      (text, index) =>
+        index === 0 ||
+        POSSIBLE_CHECKBOX.test(text) ||
+        POSSIBLE_FENCE.test(text),
+    );
+  return content.slice(0, bodyOffset) + sections.join('\n\n');
+}
+
 export function countCheckboxes(content) {
-  const checkboxes = findCheckboxes(content);
+  const checkboxes = POSSIBLE_CHECKBOX.test(content)
+    ? findCheckboxes(removeIrrelevantSections(content))
+    : [];
   return {
     checkedCount: checkboxes.filter(({isChecked}) => isChecked).length,
     checkboxCount: checkboxes.length,

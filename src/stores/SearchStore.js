@@ -1,6 +1,7 @@
 import {getEnv, getRoot, types} from 'mobx-state-tree';
 import {createSnippet} from '../markdown/snippet';
-import {foldText, parseQuery} from '../utils/search_text';
+import {filterSummaries} from '../utils/search_filter';
+import {parseQuery} from '../utils/search_text';
 import {flowWithErrorMessage} from './flow_with_error_message';
 
 /**
@@ -31,11 +32,7 @@ export const SearchStore = types
       if (!self.isSearching) {
         return summaries;
       }
-      return summaries.filter(({localId, locked, title}) => {
-        // The text of a note that was just locked is in textsById until it is reloaded.
-        const text = locked ? foldText(title) : textsById?.get(localId);
-        return words.every(word => text?.includes(word));
-      });
+      return self.isLoading ? [] : filterSummaries(summaries, textsById, words);
     },
   }))
   .actions(self => {
