@@ -132,6 +132,17 @@ export async function fetchRemoteIds(database, condition) {
   return rows.map(row => row.remote_id);
 }
 
+/** Returns `{title, failureCode}` for each delete that the server refused. */
+export async function fetchFailedDeletes(database) {
+  const rows = await fetchRows(
+    database,
+    TableName.NOTES,
+    matchSyncState(SyncState.DELETED),
+    Q.where('failure_code', Q.notEq(null)),
+  );
+  return rows.map(row => ({title: row.title, failureCode: row.failure_code}));
+}
+
 /** Returns the titles of locked notes, including those that were removed. */
 export async function fetchLockedTitles(database) {
   const rowLists = await Promise.all([

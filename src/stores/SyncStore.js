@@ -20,9 +20,11 @@ export const SyncStore = types
     /** 'idle', 'syncing', 'offline' or 'error' */
     get state() {
       const {accountStore, noteListStore} = getRoot(self);
-      const {missingNoteCount, state} = self.status;
+      const {failedDeletes, missingNoteCount, state} = self.status;
       const needsAttention =
-        missingNoteCount > 0 || noteListStore.rejectedNotes.length > 0;
+        missingNoteCount > 0 ||
+        failedDeletes.length > 0 ||
+        noteListStore.rejectedNotes.length > 0;
       return accountStore.isRevoked || (state === 'idle' && needsAttention)
         ? 'error'
         : state;

@@ -82,7 +82,11 @@ const ERROR_MESSAGES = {
   ],
   [ServerErrorCode.FORBIDDEN]: [
     'The server refused access',
-    'Check that your account may use Notes.',
+    'Check your account’s permissions.',
+  ],
+  [ServerErrorCode.LOCKED]: [
+    'It is open in Nextcloud’s web editor',
+    'Close it there, then try again.',
   ],
   [ServerErrorCode.INTERNAL_ERROR]: [
     'The server ran into a problem',

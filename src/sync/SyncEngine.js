@@ -1,4 +1,8 @@
-import {fetchNoteCount, HAS_REMOTE_ID} from '../database/note_queries';
+import {
+  fetchFailedDeletes,
+  fetchNoteCount,
+  HAS_REMOTE_ID,
+} from '../database/note_queries';
 import {pullChanges} from './pull';
 import {pushChanges} from './push';
 import {EngineState, getFailureStatus, INITIAL_STATUS} from './sync_status';
@@ -106,7 +110,8 @@ export class SyncEngine {
     const {lastSyncAt} = await session.saveAccount({
       lastSyncAt: session.clock.getTime(),
     });
-    this.#setStatus({lastSyncAt});
+    const failedDeletes = await session.runQuery(fetchFailedDeletes);
+    this.#setStatus({failedDeletes, lastSyncAt});
     return {state: EngineState.IDLE};
   }
 

@@ -41,6 +41,7 @@ async function pushDelete(session, localId) {
   // DELETE ignores If-Match, so compare the content first.
   const serverNote = await session.getServer().getNote(tombstone.remoteId);
   if (serverNote.hasError) {
+    await storeFailure(session, localId, FailureCode.INTERNAL_ERROR);
     return;
   }
   const restoredNote = getRestoredNote(tombstone, serverNote);

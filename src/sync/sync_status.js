@@ -17,6 +17,8 @@ export const INITIAL_STATUS = Object.freeze({
   progress: null,
   // Above 0 while the mass-deletion question is open.
   missingNoteCount: 0,
+  // A tombstone has no card on which to show its failure.
+  failedDeletes: [],
   lastSyncAt: null,
 });
 

@@ -38,6 +38,18 @@ describe('sync problems', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a refused delete is reported with its reason', async () => {
+    const app = await launchApp([{content: 'Plan'}]);
+    await app.noteRepository.deleteNotes([app.getSummary('Plan').localId]);
+    app.server.failNextRequest({method: 'DELETE', status: 423});
+
+    await app.runSync();
+
+    expect(
+      await screen.findByText(/“Plan” is still on your server. It is open in/),
+    ).toBeOnTheScreen();
+  });
+
   test.each([
     ['too large', {content: 'a'.repeat(3000000)}, /too large for this phone/],
     [

@@ -20,6 +20,12 @@ async function rejectNoteEdit(app, nextcloud) {
   await runSync(app);
 }
 
+async function deleteReleasePlan(app) {
+  await runNoteAction(app, 'Release plan', 'Delete');
+  await app.getControl('Cancel').waitFor();
+  await app.pressControl('Delete');
+}
+
 async function renameNotesDirectory(app, nextcloud) {
   await app.signIn();
   nextcloud.renameNotesDirectory();
@@ -78,14 +84,19 @@ export const SYNC_SCENES = {
     await app.pressControl('See why');
   },
 
+  async sync_failed_delete(app, nextcloud) {
+    await app.signIn();
+    nextcloud.failNextRequest({method: 'DELETE', status: 423});
+    await deleteReleasePlan(app);
+    await app.waitForText('is still on your server');
+  },
+
   async sync_restored_note(app, nextcloud) {
     await app.signIn();
     updateServerNote(nextcloud, 'Release plan', {
       content: '# Release plan\n\nFreeze on the 19th.',
     });
-    await runNoteAction(app, 'Release plan', 'Delete');
-    await app.getControl('Cancel').waitFor();
-    await app.pressControl('Delete');
+    await deleteReleasePlan(app);
     await app.waitForText('Restored');
     await app.pressRow('Release plan');
   },

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, SIZE, SPACING} from '../../theme/layout';
 import {useStyles} from '../../theme/use_styles';
@@ -35,6 +36,18 @@ export function Banner({icon, message, tone = 'neutral', actions = []}) {
         ))}
       </View>
     </View>
+  );
+}
+
+export function ErrorBanner({message, actions = [], onRetry}) {
+  const retryActions = onRetry ? [{label: 'Retry', onPress: onRetry}] : [];
+  return (
+    <Banner
+      actions={[...actions, ...retryActions]}
+      icon={CircleAlert}
+      message={message}
+      tone="error"
+    />
   );
 }
 

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Info from 'lucide-react-native/icons/info';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
@@ -7,21 +6,10 @@ import {observer} from 'mobx-react';
 import {Keyboard} from 'react-native';
 import {formatCount} from '../../utils/format';
 import {useStores} from '../common/app_context';
-import {Banner} from '../common/banner';
+import {Banner, ErrorBanner} from '../common/banner';
 import {FAILURE_MESSAGES, NOTICE_MESSAGES} from './note_messages';
 
 const CONFLICT_NOTICE_CODES = ['conflict', 'editingCopy', 'readonlyConflict'];
-
-function ErrorBanner({message, onRetry}) {
-  return (
-    <Banner
-      actions={[{label: 'Retry', onPress: onRetry}]}
-      icon={CircleAlert}
-      message={message}
-      tone="error"
-    />
-  );
-}
 
 /** The one thing about an open note that most needs the user's attention. */
 export const NoteBanner = observer(({draft}) => {

@@ -5,7 +5,7 @@ import {observer} from 'mobx-react';
 import {formatErrorMessage} from '../../stores/error_messages';
 import {formatCount} from '../../utils/format';
 import {useStores} from '../common/app_context';
-import {Banner} from '../common/banner';
+import {Banner, ErrorBanner} from '../common/banner';
 
 function describeOffline(unsyncedCount) {
   if (unsyncedCount === 0) {
@@ -19,20 +19,19 @@ export const SyncBanner = observer(() => {
   const navigation = useNavigation();
   const {accountStore, noteListStore, syncStore} = useStores();
   const {rejectedNotes} = noteListStore;
-  const {errorCode, missingNoteCount, state} = syncStore.lastResult;
+  const {errorCode, failedDeletes, missingNoteCount, state} =
+    syncStore.lastResult;
   const signInAction = {
     label: 'Sign in again',
     onPress: () => navigation.navigate('SignInAgain'),
   };
-  const retryAction = {label: 'Retry', onPress: syncStore.runSync};
 
   if (accountStore.isRevoked) {
     return (
-      <Banner
+      <ErrorBanner
         actions={[signInAction]}
-        icon={CircleAlert}
+
         message="You were signed out. Your notes are safe on this phone."
-        tone="error"
       />
     );
   }
@@ -46,15 +45,11 @@ export const SyncBanner = observer(() => {
   }
   if (state === 'error') {
     return (
-      <Banner
-        actions={
-          errorCode === 'redirected'
-            ? [signInAction, retryAction]
-            : [retryAction]
-        }
-        icon={CircleAlert}
+      <ErrorBanner
+        actions={errorCode === 'redirected' ? [signInAction] : []}
+        onRetry={syncStore.runSync}
+
         message={formatErrorMessage(errorCode)}
-        tone="error"
       />
     );
   }
@@ -74,16 +69,24 @@ export const SyncBanner = observer(() => {
   if (rejectedNotes.length > 0) {
     const {localId} = rejectedNotes[0];
     return (
-      <Banner
+      <ErrorBanner
         actions={[
           {
             label: 'See why',
             onPress: () => navigation.navigate('Note', {localId}),
           },
         ]}
-        icon={CircleAlert}
+
         message={`${formatCount(rejectedNotes.length, 'note')} couldn’t be synced.`}
-        tone="error"
+      />
+    );
+  }
+  if (failedDeletes.length > 0) {
+    const [{title, failureCode}] = failedDeletes;
+    return (
+      <ErrorBanner
+        onRetry={syncStore.runSync}
+        message={`“${title}” is still on your server. ${formatErrorMessage(failureCode)}`}
       />
     );
   }

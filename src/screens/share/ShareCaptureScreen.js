@@ -1,11 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Server from 'lucide-react-native/icons/server';
 import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react';
 import {useEffect} from 'react';
 import {Keyboard} from 'react-native';
 import {useStores} from '../../components/common/app_context';
-import {Banner} from '../../components/common/banner';
+import {ErrorBanner} from '../../components/common/banner';
 import {FilledButton} from '../../components/common/button';
 import {IconButton} from '../../components/common/icon_button';
 import {ScreenContainer} from '../../components/common/screen_container';
@@ -40,10 +39,8 @@ export const ShareCaptureScreen = observer(({share, onDefer}) => {
         </HeaderTitle>
       </HeaderBar>
       {share.errorCode && (
-        <Banner
-          icon={CircleAlert}
+        <ErrorBanner
           message={`Something was left out. ${getErrorMessage(share.errorCode).cause}.`}
-          tone="error"
         />
       )}
       {accountStore.isSignedIn ? (
