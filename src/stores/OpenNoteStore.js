@@ -55,15 +55,19 @@ export const OpenNoteStore = types
         return addDraft({
           startCategory: getRoot(self).categoryStore.selectedPath ?? '',
           isEditing: true,
+          isNew: true,
         });
       },
 
-      closeDraft: flow(function* (draft) {
+      closeDraft: flowWithErrorMessage(self, function* (draft) {
         yield draft.save();
         while (draft.hasUnsavedEdits && !(yield confirmDiscard(draft))) {
           yield draft.save();
         }
         self.drafts = self.drafts.filter(openDraft => openDraft !== draft);
+        if (draft.isBlankNewNote) {
+          yield noteRepository.deleteNotes([draft.localId]);
+        }
       }),
 
       saveDrafts: () => Promise.all(self.drafts.map(draft => draft.save())),

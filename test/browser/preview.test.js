@@ -120,6 +120,17 @@ test('a swipe reveals a Delete button that asks first', async () => {
   );
 });
 
+test('a double tap on Edit does not press the toolbar', async () => {
+  const app = await openSignedInApp();
+  await app.pressRow('Groceries');
+
+  await app.getControl('Edit').dblclick();
+
+  expect(await app.getControl('Note text', 'textbox').inputValue()).toMatch(
+    /^# Groceries\n/,
+  );
+});
+
 test('a note with an image has only named controls of 44 points', async () => {
   const app = await openSignedInApp();
 

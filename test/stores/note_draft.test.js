@@ -53,6 +53,18 @@ describe('saving', () => {
     expect(app.server.getNotes()).toMatchObject([{title: 'Paint colours'}]);
   });
 
+  test('a new note that is blank on leaving is discarded, even after a sync', async () => {
+    const app = await createStoreFixture();
+    const draft = app.stores.openNoteStore.openNewDraft();
+    await saveAndSync({app, draft}, 'x');
+    draft.setText(' \n');
+
+    await app.stores.openNoteStore.closeDraft(draft);
+    await app.runSync();
+
+    expect(app.serverContents).toEqual([]);
+  });
+
   test('two overlapping saves of a new note create one note', async () => {
     const app = await createStoreFixture();
     const draft = app.stores.openNoteStore.openNewDraft();

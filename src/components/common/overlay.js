@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {TRANSITION_MS} from '../../theme/layout';
+import {DoubleTapGuard} from './double_tap_guard';
 
 /** Fades in above its earlier siblings. */
 export function Overlay({children}) {
@@ -9,6 +10,7 @@ export function Overlay({children}) {
       entering={FadeIn.duration(TRANSITION_MS)}
       style={StyleSheet.absoluteFill}>
       {children}
+      <DoubleTapGuard />
     </Animated.View>
   );
 }

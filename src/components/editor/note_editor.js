@@ -20,22 +20,22 @@ export function NoteEditor({ref, livePreview, onInsertImage, ...sessionProps}) {
   const inputRef = useRef(null);
   const handleInputLayout = useScrollToCursor(inputRef, session);
   const handleInsertImage = useLatestCallback(() => onInsertImage());
-  const handleToggleFormat = useLatestCallback(format => {
-    inputRef.current.focus();
-    session.toggleFormat(format);
-  });
-
-  useImperativeHandle(
-    ref,
-    () => ({
-      undo: () => session.undo(),
-      redo: () => session.redo(),
-      insertBlock: markdown => session.insertBlock(markdown),
-
-      replaceText: text => session.replaceText(text),
-    }),
-    [session],
+  const handleToggleFormat = useLatestCallback(format =>
+    focusSession().toggleFormat(format),
   );
+
+  function focusSession() {
+    inputRef.current.focus();
+    return session;
+  }
+
+  useImperativeHandle(ref, () => ({
+    undo: () => focusSession().undo(),
+    redo: () => focusSession().redo(),
+    insertBlock: markdown => focusSession().insertBlock(markdown),
+
+    replaceText: text => session.replaceText(text),
+  }));
 
   return (
     <View style={styles.fill}>

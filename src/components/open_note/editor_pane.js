@@ -5,6 +5,7 @@ import {reaction, untracked} from 'mobx';
 import {observer} from 'mobx-react';
 import {useLayoutEffect, useRef, useState} from 'react';
 import {useStores} from '../common/app_context';
+import {DoubleTapGuard} from '../common/double_tap_guard';
 import {ScreenContainer} from '../common/screen_container';
 import {NoteEditor} from '../editor/note_editor';
 import {EditorHeader} from '../header/editor_header';
@@ -84,6 +85,7 @@ export const EditorPane = observer(({draft}) => {
         onInsertImage={insertImages}
         ref={editorRef}
       />
+      <DoubleTapGuard />
     </ScreenContainer>
   );
 });

@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {observer} from 'mobx-react';
 import {useRef, useState} from 'react';
 import {FLOATING_BUTTON_CLEARANCE} from '../../theme/layout';
+import {DoubleTapGuard} from '../common/double_tap_guard';
 import {FloatingButton} from '../common/floating_button';
 import {Underlay} from '../common/overlay';
 import {ScreenContainer} from '../common/screen_container';
@@ -71,6 +72,7 @@ export const PreviewPane = observer(({draft}) => {
               }
             />
           )}
+          <DoubleTapGuard />
         </ScreenContainer>
       </Underlay>
       {openImage && (

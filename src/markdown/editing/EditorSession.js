@@ -1,7 +1,7 @@
 import {insertBlock} from './block_commands';
 import {EditHistory} from './EditHistory';
 import {getActiveFormats, toggleFormat} from './formats';
-import {insertLineBreak} from './line_commands';
+import {insertLineBreak, removeRepeatedMarker} from './line_commands';
 import {
   normalizeLineEndings,
   toNormalizedOffset,
@@ -20,6 +20,17 @@ import {
 function clampOffset(text, offset) {
   const clamped = Math.max(0, Math.min(offset, text.length));
   return isInsideSurrogatePair(text, clamped) ? clamped - 1 : clamped;
+}
+
+function applyTypedEdit(text, edit) {
+  if (edit.insertedText === '\n') {
+    return insertLineBreak({
+      text,
+      selection: {start: edit.start, end: edit.end},
+    });
+  }
+  const state = applyEditAtCursor(text, edit);
+  return edit.insertedText === ' ' ? removeRepeatedMarker(state) : state;
 }
 
 /**
@@ -89,11 +100,7 @@ export class EditorSession {
   handleTextChange(rawText) {
     const inputText = normalizeLineEndings(rawText);
     const {edit, inputEdit} = this.#findTypedEdit(inputText);
-    const {text} = this.#state;
-    const nextState =
-      edit.insertedText === '\n'
-        ? insertLineBreak({text, selection: {start: edit.start, end: edit.end}})
-        : applyEditAtCursor(text, edit);
+    const nextState = applyTypedEdit(this.#state.text, edit);
     if (nextState.text === inputText) {
       this.#commitEdit(edit, nextState, {isTyping: true});
     } else {

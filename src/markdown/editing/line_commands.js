@@ -1,4 +1,9 @@
-import {getLineAt, getLineFormat, getSelectedLines} from './lines';
+import {
+  getLineAt,
+  getLineFormat,
+  getPreviousLine,
+  getSelectedLines,
+} from './lines';
 import {
   applyEditAtCursor,
   applyEdits,
@@ -47,6 +52,24 @@ export function toggleLineFormat({text, selection}, format) {
   };
 }
 
+/**
+ * When the user has typed the list marker that Return already inserted, removes
+ * the inserted one. Returns `state` itself in every other case.
+ */
+export function removeRepeatedMarker(state) {
+  const {text, selection} = state;
+  const line = getLineAt(text, selection.end);
+  const typedText = text.slice(line.contentStart, selection.end);
+  if (line.listMarker === '' || typedText !== line.listMarker) {
+    return state;
+  }
+  return applyEditAtCursor(text, {
+    start: line.markerStart,
+    end: selection.end,
+    insertedText: typedText,
+  });
+}
+
 function createNextPrefix(line) {
   const listMarker = line.listMarker.replace(/\d+/, digits =>
     String(Number(digits) + 1).padStart(digits.length, '0'),
@@ -56,9 +79,16 @@ function createNextPrefix(line) {
 
 // A list inside a quote ends first, and the quote on the next Return.
 function endList(text, line) {
-  const quoteMarks = line.listMarker ? /^.*> ?/.exec(line.indent) : null;
-  const start = line.start + (quoteMarks?.[0].length ?? 0);
-  return applyEditAtCursor(text, createDeletion(start, line.end));
+  const quoteMarks = line.listMarker ? /^(.*> ?)?/.exec(line.indent)[0] : '';
+  const previousLine = getPreviousLine(text, line);
+  // Without a blank line, markdown reads the next text as part of the last item.
+  const needsBlankLine =
+    previousLine && previousLine.contentStart < previousLine.end;
+  return applyEditAtCursor(text, {
+    start: line.start,
+    end: line.end,
+    insertedText: needsBlankLine ? `${quoteMarks}\n${quoteMarks}` : quoteMarks,
+  });
 }
 
 /**

@@ -7,7 +7,11 @@ import {
 } from '../../markdown/checkboxes';
 import {ByteCounter} from '../../markdown/editing/ByteCounter';
 import {rewriteImageLinks} from '../../markdown/image_links';
-import {DEFAULT_TITLE, getTitleAfterEdit} from '../../markdown/title';
+import {
+  DEFAULT_TITLE,
+  getTitleAfterEdit,
+  isTitleDerived,
+} from '../../markdown/title';
 import {MAX_CONTENT_BYTES, normalizeContent} from '../../utils/note_text';
 import {Timer} from '../../utils/Timer';
 
@@ -21,6 +25,7 @@ export const NoteDraft = types
     startCategory: '',
     // The search that the note was opened from, until the user starts editing.
     searchQuery: '',
+    isNew: false,
     isEditing: false,
     hasAccess: false,
     hasConflict: false,
@@ -43,6 +48,15 @@ export const NoteDraft = types
   .views(self => ({
     get hasUnsavedEdits() {
       return self.text !== self.startContent;
+    },
+    /** Whether this draft stored a new note and has since emptied it. */
+    get isBlankNewNote() {
+      return (
+        self.isNew &&
+        self.localId !== null &&
+        self.startContent.trim() === '' &&
+        isTitleDerived(self.summary.title, '')
+      );
     },
     get canUncheckAll() {
       return (
@@ -193,6 +207,7 @@ export const NoteDraft = types
       /** Shows another note in place of this one, which has no unsaved edits. */
       switchToNote(localId) {
         self.localId = localId;
+        self.isNew = false;
         self.isEditing = false;
         self.noticeCode = null;
         return self.load();

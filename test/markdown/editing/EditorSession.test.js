@@ -20,7 +20,7 @@ describe('typing', () => {
 
     typeText('- [ ] milk\neggs\n\nend');
 
-    expect(getNotation()).toBe('- [ ] milk\n- [ ] eggs\nend|');
+    expect(getNotation()).toBe('- [ ] milk\n- [ ] eggs\n\nend|');
   });
 
   test('does not continue a list from the blank line below it', () => {
@@ -240,3 +240,18 @@ describe('any sequence of edits', () => {
     );
   });
 });
+
+test.each([
+  ['- [ ] milk|', '\n- [ ] eggs', '- [ ] milk\n- [ ] eggs|'],
+  ['1. mix|', '\n2. bake', '1. mix\n2. bake|'],
+  ['- April|', '\n1. May', '- April\n- 1. May|'],
+])(
+  'after %j, typing %j repeats no list marker',
+  (notation, typedText, expected) => {
+    const {getNotation, typeText} = createSessionFixture(notation);
+
+    typeText(typedText);
+
+    expect(getNotation()).toBe(expected);
+  },
+);
