@@ -1,6 +1,6 @@
 // A note is an immutable plain object, as `buildNote` returns it. A version is
 // the part of a note that the server stores.
-import {v4 as createUuid} from 'uuid';
+import {v7 as createOrderedUuid} from 'uuid';
 import {normalizeImageLinks, rewriteImageLinks} from '../markdown/image_links';
 import {SyncState} from './note_codes';
 
@@ -13,7 +13,8 @@ export function getVersion({title, content, category, favourite, modified}) {
 /** `fields` must have title, content, category and modified. */
 export function buildNote(fields) {
   return {
-    localId: createUuid(),
+    // Random ids would make each batch of a sync rewrite most index pages.
+    localId: createOrderedUuid(),
     remoteId: null,
     etag: null,
     favourite: false,
