@@ -37,7 +37,7 @@ export const CategoryActionStore = types
     function showResult(message, {skippedCount}) {
       getRoot(self).snackbarStore.showMessage(
         skippedCount > 0
-          ? describeSkippedNotes(skippedCount, 'moved')
+          ? `${message}. ${describeSkippedNotes(skippedCount, 'moved')}`
           : message,
       );
     }
@@ -45,8 +45,19 @@ export const CategoryActionStore = types
     return {
       /** Resolves to the new category's path, or to undefined when cancelled. */
       addCategory: flowWithErrorMessage(self, function* (optionalParentPath) {
+        const {categoryStore} = getRoot(self);
+        const getPath = (text, isInParent) =>
+          joinCategoryPath(
+            isInParent ? optionalParentPath : '',
+            normalizeCategoryName(text),
+          );
         const answer = yield askName({
           title: 'New category',
+          getError: (text, isInParent) =>
+            getCategoryNameError(text) ??
+            (categoryStore.hasCategory(getPath(text, isInParent))
+              ? 'This category already exists.'
+              : null),
           confirmLabel: 'Add',
           optionLabel: optionalParentPath
             ? `Inside ${formatCategory(optionalParentPath)}`
@@ -55,12 +66,9 @@ export const CategoryActionStore = types
         if (!answer) {
           return undefined;
         }
-        const path = joinCategoryPath(
-          answer.isOptionChecked ? optionalParentPath : '',
-          normalizeCategoryName(answer.text),
-        );
+        const path = getPath(answer.text, answer.isOptionChecked);
         yield categoryRepository.addCategory(path);
-        getRoot(self).categoryStore.expandAncestors(path);
+        categoryStore.expandAncestors(path);
         return path;
       }),
 

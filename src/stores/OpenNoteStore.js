@@ -1,4 +1,5 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import {uncheckAll} from '../markdown/checkboxes';
 import {resolveNoteLink} from '../markdown/note_links';
 import {formatCategory} from '../utils/format';
 import {flowWithErrorMessage} from './flow_with_error_message';
@@ -92,6 +93,20 @@ export const OpenNoteStore = types
       revokeAccess() {
         self.drafts.forEach(draft => draft.revokeAccess());
       },
+
+      uncheckAll: flow(function* (draft) {
+        const checkedText = draft.text;
+        const uncheckedText = uncheckAll(checkedText);
+        yield draft.saveText(uncheckedText);
+        getRoot(self).snackbarStore.showMessage('All boxes unchecked', {
+          label: 'Undo',
+          // After a later edit, restoring the text would discard that edit.
+          onPress: () =>
+            draft.text === uncheckedText &&
+            draft.view === 'preview' &&
+            draft.saveText(checkedText),
+        });
+      }),
 
       openUrl: flowWithErrorMessage(self, function* (url) {
         yield services.browser.openUrl(url);

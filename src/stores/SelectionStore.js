@@ -1,9 +1,9 @@
 import {observable} from 'mobx';
 import {getRoot, types} from 'mobx-state-tree';
 
-/** The notes that are selected in the list, for an action on all of them. */
+/** The notes in the list that an action is about to apply to: selected or swiped. */
 export const SelectionStore = types
-  .model('SelectionStore')
+  .model('SelectionStore', {swipedId: types.maybeNull(types.string)})
   .volatile(() => ({selectedIds: observable.set()}))
   .views(self => ({
     get selectedNotes() {
@@ -19,6 +19,12 @@ export const SelectionStore = types
     },
   }))
   .actions(self => ({
+    setSwiped(localId, isSwiped) {
+      if (isSwiped || self.swipedId === localId) {
+        self.swipedId = isSwiped ? localId : null;
+      }
+    },
+
     selectNotes(notes) {
       self.selectedIds.replace(notes.map(note => note.localId));
     },

@@ -8,12 +8,19 @@ import {foldText, parseQuery} from '../utils/search_text';
 import {getErrorMessage} from './error_messages';
 import {flowWithErrorMessage} from './flow_with_error_message';
 
+const BARE_URL = /^\s*https?:\/\/\S+\s*$/i;
+
 function joinBlocks(blocks) {
   return blocks.filter(block => block.trim() !== '').join('\n\n');
 }
 
-// Many apps repeat the subject at the start of the text.
 function getSharedText({subject, text}) {
+  // As a title, a URL would lose its punctuation on the server.
+  if (subject === '' && BARE_URL.test(text) && URL.canParse(text)) {
+    return joinBlocks([new URL(text).hostname, text]);
+  }
+  // Many apps repeat the subject at the start of the text.
+
   return joinBlocks(text.startsWith(subject) ? [text] : [subject, text]);
 }
 

@@ -10,6 +10,7 @@ import {
   pressControl,
   pressRow,
 } from '../support/app_fixture';
+import {createImageBytes} from '../support/image_bytes';
 
 async function openNote(fields, otherNotes = []) {
   const app = await launchApp([{title: 'Trip', ...fields}, ...otherNotes]);
@@ -43,6 +44,18 @@ describe('preview', () => {
     await runMenuAction('Uncheck all');
 
     await expectServerContent(app, '- [ ] passport\n- [ ] maps');
+  });
+
+  test('Undo restores the ticks after Uncheck all', async () => {
+    await openNote({content: '- [x] passport'});
+    await runMenuAction('Uncheck all');
+    await screen.findByRole('checkbox', {checked: false});
+
+    await pressControl('Undo');
+
+    expect(
+      await screen.findByRole('checkbox', {checked: true}),
+    ).toBeOnTheScreen();
   });
 
   test('a read-only note says so and offers no way to edit', async () => {
@@ -268,6 +281,21 @@ describe('images', () => {
     await pressControl('Retry');
 
     await waitFor(() => expect(app.server.getFilePaths()).toHaveLength(1));
+  });
+
+  test('an image that was unavailable offline loads when the network returns', async () => {
+    const app = await launchApp([
+      {title: 'Trip', content: '![Tram](tram.png)'},
+    ]);
+    app.server.putFile('Notes/tram.png', createImageBytes());
+    app.services.connectivity.setConnected(false);
+    await pressRow('Trip');
+    await screen.findByText(/Not available offline/);
+    await app.clock.advance(1000);
+
+    app.services.connectivity.setConnected(true);
+
+    expect(await screen.findByRole('button', {name: 'Tram'})).toBeOnTheScreen();
   });
 
   test('an image on another host waits for a tap', async () => {

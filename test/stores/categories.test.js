@@ -93,7 +93,7 @@ test('a rename tells the user about read-only notes that stay', async () => {
   await runCategoryAction(app, 'renameCategory', [{text: 'Job'}]);
 
   expect(app.stores.snackbarStore.message.text).toBe(
-    '1 read-only note couldn’t be moved.',
+    'Renamed to “Job”. 1 read-only note couldn’t be moved.',
   );
 });
 

@@ -69,6 +69,15 @@ test('a subject that the text repeats is kept once', async () => {
   );
 });
 
+test('a bare link is titled with its host', async () => {
+  const app = await createStoreFixture();
+  await receiveShare(app, {text: 'https://example.org/a?b=1'});
+
+  const note = await saveAsNewNote(app);
+
+  expect(note.content).toBe('example.org\n\nhttps://example.org/a?b=1');
+});
+
 test('pressing Save twice creates one note', async () => {
   const app = await createStoreFixture();
   await receiveShare(app, {text: 'Once'});

@@ -28,6 +28,11 @@ export const NOTE_SCENES = {
     await openNote(app, 'شاي بالنعناع');
   },
 
+  async note_empty(app, nextcloud) {
+    nextcloud.createNote({title: 'Ideas', content: ''});
+    await openNote(app, 'Ideas');
+  },
+
   async note_read_only(app, nextcloud) {
     updateServerNote(nextcloud, 'Office handbook');
     await openNote(app, 'Office handbook');

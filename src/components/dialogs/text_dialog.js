@@ -20,7 +20,7 @@ export function TextDialog({
 }) {
   const [text, setText] = useState(initialText);
   const [isOptionChecked, setIsOptionChecked] = useState(false);
-  const error = getError(text);
+  const error = getError(text, isOptionChecked);
 
   function submitText() {
     if (!error) {

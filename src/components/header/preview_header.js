@@ -10,12 +10,16 @@ import {createNoteActions} from '../notes/note_actions';
 import {GoBackButton} from './go_back_button';
 import {HeaderBar, HeaderSpacer} from './header_bar';
 
-function getMenuActions({delete: deleteAction, ...otherActions}, draft) {
+function getMenuActions(
+  {delete: deleteAction, ...otherActions},
+  draft,
+  openNoteStore,
+) {
   const uncheckAction = draft.canUncheckAll && {
     id: 'uncheckAll',
     title: 'Uncheck all',
     icon: ListRestart,
-    run: draft.uncheckAll,
+    run: () => openNoteStore.uncheckAll(draft),
   };
   return [...Object.values(otherActions), uncheckAction, deleteAction].filter(
     Boolean,
@@ -24,7 +28,7 @@ function getMenuActions({delete: deleteAction, ...otherActions}, draft) {
 
 export const PreviewHeader = observer(({draft, onFind}) => {
   const navigation = useNavigation();
-  const {dialogStore, noteActionStore} = useStores();
+  const {dialogStore, noteActionStore, openNoteStore} = useStores();
   const note = draft.getCurrentNote();
   const actions = createNoteActions(noteActionStore, [note]);
   const {favourite, sendToTasks} = actions;
@@ -32,7 +36,7 @@ export const PreviewHeader = observer(({draft, onFind}) => {
   async function openMenu() {
     const action = await dialogStore.askOption({
       title: note.title,
-      options: getMenuActions(actions, draft),
+      options: getMenuActions(actions, draft, openNoteStore),
     });
     // The note can have locked again while the menu was open.
     const isDone = draft.view === 'preview' && (await action?.run());

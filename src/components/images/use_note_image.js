@@ -1,3 +1,4 @@
+import {reaction} from 'mobx';
 import {useEffect, useState} from 'react';
 import {Image} from 'react-native';
 import {useStores} from '../common/app_context';
@@ -27,7 +28,7 @@ async function loadSizedImage(imageStore, request) {
 
 /** Returns the image's state, and a function that loads it at the user's request. */
 export function useNoteImage({source, category, remoteId}) {
-  const {imageStore} = useStores();
+  const {imageStore, syncStore} = useStores();
   const [image, setImage] = useState({state: 'loading'});
   const [requestCount, setRequestCount] = useState(0);
 
@@ -48,6 +49,17 @@ export function useNoteImage({source, category, remoteId}) {
       isCurrent = false;
     };
   }, [category, imageStore, remoteId, requestCount, source]);
+
+  // A completed sync shows that the server is reachable again.
+  useEffect(() => {
+    if (image.state !== 'offline') {
+      return undefined;
+    }
+    return reaction(
+      () => syncStore.lastSyncAt,
+      () => setRequestCount(count => count + 1),
+    );
+  }, [image.state, syncStore]);
 
   function requestImage() {
     setImage({state: 'loading'});

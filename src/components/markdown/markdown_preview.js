@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {findMatches} from '../../markdown/find';
 import {findRowIndex, parseRows} from '../../markdown/rows';
@@ -41,6 +41,7 @@ export function MarkdownPreview({
   content,
   title,
   header,
+  footer,
   variant = 'page',
   bottomPadding = SPACING.lg,
   initialOffset = 0,
@@ -115,11 +116,15 @@ export function MarkdownPreview({
           data={rows}
           getItemType={getRowType}
           initialScrollIndex={initialRowIndex}
-          keyboardDismissMode={isLive ? 'none' : 'on-drag'}
+
           keyboardShouldPersistTaps={isLive ? 'always' : 'handled'}
           keyExtractor={getRowKey}
+          ListFooterComponent={
+            footer ? <View style={styles.footer}>{footer}</View> : null
+          }
           ListHeaderComponent={<View style={styles.header}>{header}</View>}
           onLoad={() => setIsListLoaded(true)}
+          onScrollBeginDrag={isLive ? undefined : Keyboard.dismiss}
           ref={listRef}
           renderItem={renderRow}
         />
@@ -129,6 +134,7 @@ export function MarkdownPreview({
 }
 
 const styles = StyleSheet.create({
+  footer: {paddingHorizontal: SPACING.xl, paddingTop: SPACING.md},
   header: {
     minHeight: SPACING.md,
     paddingBottom: SPACING.sm,

@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {observer} from 'mobx-react';
 import {useEffect, useRef, useState} from 'react';
-import {RefreshControl, StyleSheet} from 'react-native';
+import {Keyboard, RefreshControl, StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {FLOATING_BUTTON_CLEARANCE} from '../../theme/layout';
 import {useStores} from '../common/app_context';
@@ -52,7 +52,7 @@ export const CardList = observer(() => {
         visibleNotes.length === 0 && styles.empty,
       ]}
       data={visibleNotes}
-      keyboardDismissMode="on-drag"
+
       keyboardShouldPersistTaps="handled"
       keyExtractor={getNoteKey}
       ListEmptyComponent={<EmptyList />}
@@ -67,6 +67,7 @@ export const CardList = observer(() => {
       }
       ListHeaderComponent={<ListHeading />}
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      onScrollBeginDrag={Keyboard.dismiss}
       ref={listRef}
       refreshControl={
         <RefreshControl

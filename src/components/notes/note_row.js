@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {observer} from 'mobx-react';
+import {useEffect} from 'react';
 import {Keyboard} from 'react-native';
 import {RADIUS} from '../../theme/layout';
 import {useStores} from '../common/app_context';
@@ -14,6 +15,7 @@ export const NoteRow = observer(({note}) => {
   const navigation = useNavigation();
   const {noteActionStore, searchStore, selectionStore} = useStores();
   const {isSelecting, selectedIds} = selectionStore;
+  const isSwiped = selectionStore.swipedId === note.localId;
   const actions = createNoteActions(noteActionStore, [note]);
   const selectAction = {
     id: 'select',
@@ -24,6 +26,12 @@ export const NoteRow = observer(({note}) => {
       selectionStore.selectNotes([...selectionStore.selectedNotes, note]),
   };
 
+  // A card that has scrolled away returns closed.
+  useEffect(
+    () => () => selectionStore.setSwiped(note.localId, false),
+    [note.localId, selectionStore],
+  );
+
   function openNote() {
     Keyboard.dismiss();
     navigation.navigate('Note', {
@@ -32,8 +40,12 @@ export const NoteRow = observer(({note}) => {
     });
   }
 
-  function renderCard(isSwiped) {
-    return (
+  return (
+    <SwipeActions
+      actions={[actions.favourite, actions.delete]}
+      isEnabled={!isSelecting}
+      isOpen={isSwiped}
+      onOpenChange={isOpen => selectionStore.setSwiped(note.localId, isOpen)}>
       <LongPressMenu
         actions={[selectAction, ...Object.values(actions)]}
         borderRadius={RADIUS.card}
@@ -49,15 +61,6 @@ export const NoteRow = observer(({note}) => {
           />
         )}
       />
-    );
-  }
-
-  return (
-    <SwipeActions
-      actions={[actions.favourite, actions.delete]}
-      isEnabled={!isSelecting}
-      itemId={note.localId}
-      renderContent={renderCard}
-    />
+    </SwipeActions>
   );
 });

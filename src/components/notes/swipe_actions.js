@@ -5,23 +5,27 @@ import {RADIUS, SIZE, SPACING} from '../../theme/layout';
 import {useStyles} from '../../theme/use_styles';
 import {IconButton} from '../common/icon_button';
 
-/**
- * Reveals a round button for each action on a left swipe, which never acts by
- * itself. `renderContent` receives whether the buttons are revealed.
- */
-export function SwipeActions({itemId, actions, isEnabled, renderContent}) {
+/** Reveals a round button for each action on a left swipe, which never acts by itself. */
+export function SwipeActions({
+  actions,
+  isEnabled,
+  isOpen,
+  onOpenChange,
+  children,
+}) {
   const styles = useStyles(createStyles);
   const swipeableRef = useRef(null);
   // The buttons mount on the first drag, which keeps cards cheap to scroll.
   const [hasButtons, setHasButtons] = useState(false);
-  const [openItemId, setOpenItemId] = useState(null);
+  const wasOpenRef = useRef(false);
 
-  // The list can recycle an open row for another item.
+  // Another row was swiped, or the list has recycled this one.
   useEffect(() => {
-    if (openItemId !== null && openItemId !== itemId) {
+    if (wasOpenRef.current && !isOpen) {
       swipeableRef.current.close();
     }
-  }, [itemId, openItemId]);
+    wasOpenRef.current = isOpen;
+  }, [isOpen]);
 
   function runAction(action) {
     swipeableRef.current.close();
@@ -57,12 +61,12 @@ export function SwipeActions({itemId, actions, isEnabled, renderContent}) {
       enabled={isEnabled}
       onSwipeableClose={() => setHasButtons(false)}
       onSwipeableOpenStartDrag={() => setHasButtons(true)}
-      onSwipeableWillClose={() => setOpenItemId(null)}
-      onSwipeableWillOpen={() => setOpenItemId(itemId)}
+      onSwipeableWillClose={() => onOpenChange(false)}
+      onSwipeableWillOpen={() => onOpenChange(true)}
       overshootFriction={8}
       ref={swipeableRef}
       renderRightActions={renderButtons}>
-      {renderContent(openItemId === itemId)}
+      {children}
     </Swipeable>
   );
 }

@@ -27,8 +27,8 @@ export const DraftPreview = observer(
 
     async function openLinkedNote(link) {
       const localId = await openNoteStore.findLinkedNote(link, category);
-      if (localId && localId !== draft.localId) {
-        await draft.save();
+      await draft.save();
+      if (localId && localId !== draft.localId && navigation.isFocused()) {
         navigation.push('Note', {localId});
       }
     }

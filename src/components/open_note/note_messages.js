@@ -20,7 +20,7 @@ export const NOTICE_MESSAGES = {
   conflict:
     'This note was also changed on another device. Your version is in a conflict copy.',
   editingCopy:
-    'This note was also changed on another device. You are now editing a conflict copy.',
+    'This note has changed on the server. You are now editing a conflict copy.',
   readonlyConflict:
     'This note can no longer be edited here. Your version is in a conflict copy.',
   readonlyChangeDropped:
@@ -29,8 +29,7 @@ export const NOTICE_MESSAGES = {
     'This note became read-only, so it couldn’t be deleted.',
   restored:
     'You deleted this note, but it had been edited on another device, so it was kept.',
-  deletedElsewhere:
-    'This note was deleted on another device. Edit it to keep it.',
+  deleted: 'This note has been deleted. Edit it to keep it.',
   editTooLarge:
     'That change was not made, because a note holds up to 1 MB. Continue in a new note.',
 };

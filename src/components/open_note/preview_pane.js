@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {observer} from 'mobx-react';
 import {useRef, useState} from 'react';
 import {FLOATING_BUTTON_CLEARANCE} from '../../theme/layout';
+import {AppText} from '../common/app_text';
 import {DoubleTapGuard} from '../common/double_tap_guard';
 import {FloatingButton} from '../common/floating_button';
 import {Underlay} from '../common/overlay';
@@ -53,6 +54,13 @@ export const PreviewPane = observer(({draft}) => {
             content={draft.text}
             draft={draft}
             findQuery={find.query}
+            footer={
+              draft.text === '' && (
+                <AppText color="onSurfaceVariant" variant="note">
+                  Nothing here yet.
+                </AppText>
+              )
+            }
             header={<NoteDetails note={summary} />}
             initialOffset={draft.cursorOffset}
             onMatchCountChange={find.setMatchCount}

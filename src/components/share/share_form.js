@@ -3,7 +3,7 @@ import {FlashList} from '@shopify/flash-list';
 import Folder from 'lucide-react-native/icons/folder';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {SPACING} from '../../theme/layout';
 import {formatCategory} from '../../utils/format';
@@ -90,11 +90,12 @@ export const ShareForm = observer(({share}) => {
     <KeyboardAvoidingView behavior="padding" style={styles.form}>
       <FlashList
         data={notes}
-        keyboardDismissMode="on-drag"
+
         keyboardShouldPersistTaps="handled"
         keyExtractor={note => note.localId}
         ListHeaderComponent={header}
         maintainVisibleContentPosition={{disabled: true}}
+        onScrollBeginDrag={Keyboard.dismiss}
         renderItem={({item}) => (
           <TargetNoteRow
             isSelected={item === target}

@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import ActionSheet, {useScrollHandlers} from 'react-native-actions-sheet';
 import {LegacyScrollView} from 'react-native-gesture-handler';
 import {useTheme} from 'react-native-paper';
@@ -11,9 +11,17 @@ import {useBackHandler} from '../common/use_back_handler';
 
 // The sheet's own ScrollView passes `simultaneousHandlers`, which only the legacy
 // components of gesture-handler 3 accept. Without it, dragging cancels scrolling.
-function SheetScrollView(props) {
+export function SheetScrollView({initialOffset, children}) {
+  const handlers = useScrollHandlers();
   return (
-    <LegacyScrollView bounces={false} {...useScrollHandlers()} {...props} />
+    <LegacyScrollView
+      bounces={false}
+      onContentSizeChange={() =>
+        handlers.ref.current.scrollTo({y: initialOffset, animated: false})
+      }
+      {...handlers}>
+      {children}
+    </LegacyScrollView>
   );
 }
 
@@ -63,9 +71,7 @@ export function BottomSheet({title, renderContent, onClose}) {
         variant="subtitle">
         {title}
       </AppText>
-      <SheetScrollView contentContainerStyle={styles.content}>
-        {renderContent(closeSheet)}
-      </SheetScrollView>
+      <View style={styles.content}>{renderContent(closeSheet)}</View>
     </ActionSheet>
   );
 }
@@ -90,6 +96,6 @@ function createStyles(colors) {
       marginHorizontal: SPACING.xl,
       marginVertical: SPACING.md,
     },
-    content: {paddingBottom: SPACING.sm},
+    content: {flexShrink: 1, paddingBottom: SPACING.sm},
   });
 }

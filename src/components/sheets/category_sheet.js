@@ -6,9 +6,7 @@ import {formatCategory} from '../../utils/format';
 import {useStores} from '../common/app_context';
 import {OptionSheet} from './option_sheet';
 
-// No category path is a lone separator, so this id is unique.
 const NEW_CATEGORY_OPTION = {
-  id: '/',
   title: 'New category',
   icon: FolderPlus,
   color: 'primary',
@@ -30,7 +28,8 @@ export const CategorySheet = observer(({title, selectedPath, onClose}) => {
   return (
     <OptionSheet
       onClose={onClose}
-      options={[...options, NEW_CATEGORY_OPTION]}
+      options={options}
+      pinnedOption={NEW_CATEGORY_OPTION}
       title={title}
     />
   );

@@ -4,6 +4,9 @@ const DIVIDER_PATTERN = /^ {0,3}([-*_])(?:[ \t]*\1){2,200}[ \t]*$/;
 // An empty bold pair, with or without italic, would otherwise be a divider.
 const EMPTY_EMPHASIS_LINES = ['****', '******'];
 
+// A cursor further than this from the start of a block would scroll it away.
+const MAX_CURSOR_DISTANCE = 200;
+
 function createLine(lineText, start) {
   const [prefix, indent, heading = '', listMarker = '', checkbox = ''] =
     PREFIX_PATTERN.exec(lineText);
@@ -36,6 +39,12 @@ function findLineEnd(text, offset) {
 export function getLineAt(text, offset) {
   const start = findLineStart(text, offset);
   return createLine(text.slice(start, findLineEnd(text, offset)), start);
+}
+
+/** Returns the end of a block's first line, where typing keeps its marks intact. */
+export function getTypingOffset(sourceText, blockOffset) {
+  const length = sourceText.slice(blockOffset).search(/[\r\n]|$/);
+  return length <= MAX_CURSOR_DISTANCE ? blockOffset + length : blockOffset;
 }
 
 export function getPreviousLine(text, line) {

@@ -18,9 +18,8 @@ export const ShareCaptureHost = observer(({children}) => {
     <>
       <Underlay isCovered={isVisible}>{children}</Underlay>
       {isVisible && (
-        <Overlay>
+        <Overlay key={currentShare.id}>
           <ShareCaptureScreen
-            key={currentShare.id}
             onDefer={() => setDeferredShares(shares)}
             share={currentShare}
           />

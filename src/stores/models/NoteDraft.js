@@ -1,11 +1,8 @@
 import {flow, getEnv, types} from 'mobx-state-tree';
 import {SaveOutcome} from '../../database/note_codes';
-import {
-  countCheckboxes,
-  toggleCheckbox,
-  uncheckAll,
-} from '../../markdown/checkboxes';
+import {countCheckboxes, toggleCheckbox} from '../../markdown/checkboxes';
 import {ByteCounter} from '../../markdown/editing/ByteCounter';
+import {getTypingOffset} from '../../markdown/editing/lines';
 import {rewriteImageLinks} from '../../markdown/image_links';
 import {
   DEFAULT_TITLE,
@@ -30,7 +27,7 @@ export const NoteDraft = types
     hasAccess: false,
     hasConflict: false,
     hasStorageFailed: false,
-    // A NoticeCode, or 'editingCopy', 'deletedElsewhere' or 'editTooLarge'.
+    // A NoticeCode, or 'editingCopy', 'deleted' or 'editTooLarge'.
     noticeCode: types.maybeNull(types.string),
   })
   .volatile(self => ({
@@ -177,12 +174,7 @@ export const NoteDraft = types
         }
       }),
 
-      applyChange: flow(function* ({
-        changedSummaries,
-        conflicts,
-        origin,
-        removedIds,
-      }) {
+      applyChange: flow(function* ({changedSummaries, conflicts, removedIds}) {
         const conflict = conflicts.find(
           ({sourceId}) => sourceId === self.localId,
         );
@@ -190,8 +182,8 @@ export const NoteDraft = types
           self.localId = conflict.copyId;
           self.noticeCode = 'editingCopy';
         }
-        if (origin === 'sync' && removedIds.includes(self.localId)) {
-          self.noticeCode = 'deletedElsewhere';
+        if (removedIds.includes(self.localId)) {
+          self.noticeCode = 'deleted';
         }
         // A conflict also ends with a change to the other note of the pair.
         if (
@@ -238,18 +230,16 @@ export const NoteDraft = types
         return true;
       },
 
-      toggleCheckbox(offset) {
-        self.setText(toggleCheckbox(self.text, offset));
+      saveText(text) {
+        self.setText(text);
         return self.save();
       },
 
-      uncheckAll() {
-        self.setText(uncheckAll(self.text));
-        return self.save();
-      },
+      toggleCheckbox: offset =>
+        self.saveText(toggleCheckbox(self.text, offset)),
 
-      startEditing(cursorOffset) {
-        self.cursorOffset = cursorOffset;
+      startEditing(blockOffset) {
+        self.cursorOffset = getTypingOffset(self.text, blockOffset);
         self.isEditing = true;
         self.searchQuery = '';
       },

@@ -69,7 +69,7 @@ describe('line endings', () => {
   test.each([
     ['types CRLF in a CRLF note', 'a\r\nb|', '\nc', 'a\r\nb\r\nc'],
     ['continues a CRLF list', '- a|\r\nb', '\nc', '- a\r\n- c\r\nb'],
-    ['ends a CRLF list', '- a\r\n- |\r\nb', '\n', '- a\r\n\r\nb'],
+    ['ends a CRLF list', '- a\r\n- |\r\nb', '\n', '- a\r\n\r\n\r\nb'],
     ['keeps mixed endings', 'a\nb\r\nc|\rd', '!', 'a\nb\r\nc!\rd'],
   ])('%s', (_, notation, typedText, expected) => {
     const {note, typeText} = createSessionFixture(notation);
