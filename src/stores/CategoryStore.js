@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import {observable} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {buildCategoryTree, getParentPath} from '../utils/category_path';
@@ -37,7 +38,7 @@ export const CategoryStore = types
     },
     get uncategorisedCount() {
       const {summaries} = getRoot(self).noteListStore;
-      return summaries.filter(summary => summary.category === '').length;
+      return summaries.length - sumBy(self.tree, 'noteCount');
     },
     hasCategory(path) {
       return self.allRows.some(row => row.path === path);

@@ -1,4 +1,3 @@
-import countBy from 'lodash/countBy';
 import {getUtf8ByteCount, normalizeContent} from './note_text';
 
 const MAX_NAME_BYTES = 250;
@@ -73,8 +72,11 @@ export function buildCategoryTree(summaries, localCategories) {
     return node;
   }
 
-  const noteCounts = countBy(summaries, summary => summary.category);
-  Object.entries(noteCounts).forEach(([path, count]) => addPath(path, count));
+  const noteCounts = new Map();
+  summaries.forEach(({category}) =>
+    noteCounts.set(category, (noteCounts.get(category) ?? 0) + 1),
+  );
+  noteCounts.forEach((count, path) => addPath(path, count));
   localCategories.forEach(path => addPath(path, 0));
   const collator = new Intl.Collator(undefined, {numeric: true});
   nodesByPath.forEach(node =>

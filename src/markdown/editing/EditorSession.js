@@ -184,7 +184,11 @@ export class EditorSession {
       return true;
     }
     const sourceEdit = toSourceEdit(oldState, edit);
-    const sourceText = applyEdits(oldState.sourceText, [sourceEdit]);
+    // With LF line endings the two texts are equal, which saves a copy.
+    const sourceText =
+      oldState.sourceText === oldState.text
+        ? text
+        : applyEdits(oldState.sourceText, [sourceEdit]);
     if (!this.#proposeState({sourceText, text, selection})) {
       return false;
     }
