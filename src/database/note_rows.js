@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import {takeUtf8Bytes} from '../markdown/text_length';
-import {foldText} from '../utils/search_text';
+import {createSearchText} from '../utils/search_text';
 import {SyncState} from './note_codes';
 import {getSyncState, getVersion} from './note_state';
 import {getSortKey} from './note_summary';
@@ -72,7 +72,7 @@ export function readSummary(summaryRow) {
 }
 
 export function buildSearchRow({localId, title, content, locked}) {
-  const text = foldText(locked ? title : `${title}\n${content}`);
+  const text = createSearchText(locked ? title : `${title}\n${content}`);
   return {id: localId, text: takeUtf8Bytes(text, MAX_SEARCH_TEXT_BYTES)};
 }
 

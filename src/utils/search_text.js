@@ -56,6 +56,14 @@ export function parseQuery(query) {
   return [...new Set(foldText(query).split(/\s+/).filter(Boolean))];
 }
 
+/**
+ * Returns the distinct folded words of `text` as one string. No word of a query
+ * has whitespace, so it matches exactly the queries that the whole text does.
+ */
+export function createSearchText(text) {
+  return parseQuery(text).join(' ');
+}
+
 const foldCluster = memoize(foldText);
 
 function findOccurrences(foldedText, word) {

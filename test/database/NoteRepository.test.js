@@ -136,14 +136,12 @@ test('counts new, dirty and deleted notes as unsynced', async () => {
   expect(await noteRepository.getUnsyncedCount()).toBe(3);
 });
 
-test('stores the folded title and content for search', async () => {
+test('stores the distinct folded words of title and content for search', async () => {
   await noteRepository.createNote({content: 'Other'});
 
   const texts = await noteRepository.getSearchTexts([note.localId]);
 
-  expect([...texts.values()]).toEqual([
-    expect.stringContaining('cafe\nsecret plan'),
-  ]);
+  expect([...texts.values()]).toEqual(['cafe secret plan - [x] one [ ] two']);
 });
 
 test('applies a change after a failed write to the stored note', async () => {
