@@ -85,6 +85,7 @@ export async function captureScene({browser, bundleCode, name, prepareScene}) {
       await captureBothThemes(app, `${deviceName}/${name}`);
     }
     await emulateDevice(target, '390x844');
+    await page.waitForTimeout(TRANSITION_WAIT_MS);
     const accessibilityProblems = await findAccessibilityProblems(page);
     await page.evaluate(doubleTextSize);
     await captureBothThemes(app, `large_text/${name}`);

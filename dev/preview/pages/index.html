@@ -67,7 +67,7 @@
     <iframe src="/app" title="Deckle"></iframe>
     <aside>
       <h1>Deckle preview</h1>
-      <p>The first build takes about half a minute.</p>
+      <p>The first build takes about a minute.</p>
       <h2>Phone</h2>
       <label
         >Network off

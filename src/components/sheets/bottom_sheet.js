@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import ActionSheet, {useScrollHandlers} from 'react-native-actions-sheet';
 import {LegacyScrollView} from 'react-native-gesture-handler';
 import {useTheme} from 'react-native-paper';
@@ -32,6 +32,8 @@ export function SheetScrollView({initialOffset, children}) {
 export function BottomSheet({title, renderContent, onClose}) {
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
+  // The library positions a sheet once, so a rotation mounts a new one.
+  const windowHeight = useWindowDimensions().height;
   const sheetRef = useRef(null);
   const resultRef = useRef(null);
   useAnnouncement(title);
@@ -44,7 +46,7 @@ export function BottomSheet({title, renderContent, onClose}) {
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current.show();
-  }, []);
+  }, [windowHeight]);
 
   // The library's own handler outlives the sheet after a rotation, and would
   // then swallow every later press.
@@ -61,6 +63,7 @@ export function BottomSheet({title, renderContent, onClose}) {
       gestureEnabled
       indicatorStyle={styles.handle}
       isModal={false}
+      key={windowHeight}
       onClose={() => onClose(resultRef.current)}
       overlayColor={colors.backdrop}
       ref={sheetRef}>

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import {Divider} from 'react-native-paper';
 import {SIZE} from '../../theme/layout';
 import {Icon} from '../common/icon';
 import {ListRow} from '../common/list_row';
@@ -41,6 +42,7 @@ export function OptionSheet({title, options, pinnedOption, onClose}) {
             <OptionRow key={option.id} onSelect={closeSheet} option={option} />
           ))}
         </SheetScrollView>
+        {pinnedOption && <Divider bold />}
         {pinnedOption && (
           <OptionRow onSelect={closeSheet} option={pinnedOption} />
         )}
