@@ -36,6 +36,8 @@ module.exports = {
   // WatermelonDB keeps a 1.5 s diagnostic timer after a queued transaction.
   openHandlesTimeout: 3000,
   testTimeout: 60000,
+  // A worker with a larger heap needs more than Jest's 500 ms to exit.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...commonOptions,
