@@ -4,6 +4,7 @@ import {observer} from 'mobx-react';
 import {formatNumber} from '../../utils/format';
 import {useStores} from '../common/app_context';
 import {IconButton} from '../common/icon_button';
+import {NoteActionButton} from '../notes/note_action_button';
 import {createNoteActions} from '../notes/note_actions';
 import {HeaderBar, HeaderTitle} from './header_bar';
 
@@ -31,12 +32,9 @@ export const SelectionHeader = observer(({notes}) => {
         onPress={() => selectionStore.selectNotes(noteListStore.visibleNotes)}
       />
       {[actions.favourite, actions.move, actions.delete].map(action => (
-        <IconButton
-          color={action.isDestructive ? 'error' : 'onSurface'}
-          icon={action.icon}
-          isDisabled={action.isDisabled}
+        <NoteActionButton
+          action={action}
           key={action.id}
-          label={action.title}
           onPress={() => runAction(action)}
         />
       ))}

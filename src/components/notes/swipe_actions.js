@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {RADIUS, SIZE, SPACING} from '../../theme/layout';
 import {useStyles} from '../../theme/use_styles';
-import {IconButton} from '../common/icon_button';
+import {NoteActionButton} from './note_action_button';
 
 /** Reveals a round button for each action on a left swipe, which never acts by itself. */
 export function SwipeActions({
@@ -38,12 +38,10 @@ export function SwipeActions({
       <View style={[styles.buttons, {width}]}>
         {hasButtons &&
           actions.map(action => (
-            <IconButton
-              color={action.isDestructive ? 'error' : 'primary'}
-              icon={action.icon}
-              isDisabled={action.isDisabled}
+            <NoteActionButton
+              action={action}
+              color="primary"
               key={action.id}
-              label={action.title}
               onPress={() => runAction(action)}
               style={[
                 styles.button,
